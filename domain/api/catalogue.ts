@@ -1,0 +1,2 @@
+export type CatalogueErrorCode = never;
+export type CatalogueCallables = object;

@@ -1,0 +1,7 @@
+import type { CatalogueErrorCode } from './catalogue';
+import type { OrganizationErrorCode } from './organization';
+import type { PlanningErrorCode } from './planning';
+import type { ReportErrorCode } from './reports';
+
+export type FeatureErrorCode =
+  CatalogueErrorCode | OrganizationErrorCode | PlanningErrorCode | ReportErrorCode;

@@ -1,0 +1,2 @@
+export type OrganizationErrorCode = never;
+export type OrganizationCallables = object;

@@ -1,0 +1,2 @@
+export type PlanningErrorCode = never;
+export type PlanningCallables = object;

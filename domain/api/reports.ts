@@ -1,0 +1,2 @@
+export type ReportErrorCode = never;
+export type ReportCallables = object;

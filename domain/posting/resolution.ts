@@ -1,0 +1,38 @@
+import type { Operation, Rejection, RejectionCode, Resolution } from '../types';
+import { applyVoid, markInvoiceDismissed, markInvoicePosted } from './invoicePosting';
+import { findOwnDocument, type Ledger } from './ledger';
+
+const ACCEPTABLE_CODES: readonly RejectionCode[] = [
+  'productInactive',
+  'priceMismatch',
+  'discountMismatch',
+  'posClassMismatch',
+  'taxRateMismatch',
+  'voidNotSameDay',
+];
+
+/** A record that is malformed, miscalculated or names unknown data can only be dismissed. */
+export function canAcceptRejection(rejection: Pick<Rejection, 'reason'>): boolean {
+  return ACCEPTABLE_CODES.includes(rejection.reason.code);
+}
+
+/** Applies a supervisor's decision to an open `rejection` of `operation`. */
+export function applyResolution(
+  ledger: Ledger,
+  rejection: Rejection,
+  operation: Operation | null,
+  resolution: Resolution,
+): void {
+  ledger.rejections.set({ ...rejection, status: 'closed', resolution });
+  const invoice = findOwnDocument(ledger, ledger.invoices, rejection.invoiceId);
+  if (!invoice) return;
+
+  const isAccepted = resolution.decision === 'accepted';
+  if (operation?.type === 'voidInvoice') {
+    if (isAccepted) applyVoid(ledger, invoice, operation);
+  } else if (isAccepted) {
+    markInvoicePosted(ledger, invoice, resolution);
+  } else {
+    markInvoiceDismissed(ledger, invoice, resolution);
+  }
+}

@@ -1,0 +1,45 @@
+import type { Invoice, Payment } from './billing';
+import type { Customer, PosClass, Product } from './catalogue';
+import type { CompanyDocument, EpochMs } from './common';
+import type { OperationEnvelope } from './operations';
+import type { Company, Device, Installation, User } from './organization';
+import type { Rejection, ReviewFlag } from './review';
+import type { SummaryDocument } from './summaries';
+import type { Route, Tour } from './tours';
+
+/** Permits the Auth account with uid `id` to create one company. */
+export interface SetupGrant {
+  id: string;
+  adminName: string;
+  email: string;
+  createdAt: EpochMs;
+}
+
+/** Reserves a value, such as a SKU, for one document of a company. */
+export interface UniqueKey extends CompanyDocument {
+  documentId: string;
+}
+
+/** The document type of each Firestore collection. Functions add an `updatedAt` timestamp. */
+export interface Collections {
+  companies: Company;
+  users: User;
+  devices: Device;
+  installations: Installation;
+  products: Product;
+  posClasses: PosClass;
+  customers: Customer;
+  routes: Route;
+  tours: Tour;
+  operations: OperationEnvelope;
+  invoices: Invoice;
+  payments: Payment;
+  rejections: Rejection;
+  reviewFlags: ReviewFlag;
+  dailySummaries: SummaryDocument;
+  monthlySummaries: SummaryDocument;
+  setupGrants: SetupGrant;
+  uniqueKeys: UniqueKey;
+}
+
+export type CollectionName = keyof Collections;

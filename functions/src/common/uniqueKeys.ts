@@ -1,0 +1,43 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
+
+import { normalizeUniqueValue } from '@/domain/uniqueValues';
+
+import { findDocument, getCollection, saveDocument } from './documents';
+
+/** A value that at most one document of a company can have within `scope`, such as `sku`. */
+export interface UniqueValue {
+  companyId: string;
+  scope: string;
+  value: string;
+}
+
+/** The value is hashed because user text can contain characters that a document id cannot. */
+export function getUniqueKeyId({ companyId, scope, value }: UniqueValue): string {
+  const hash = createHash('sha256').update(normalizeUniqueValue(value)).digest('hex');
+  return `${companyId}_${scope}_${hash}`;
+}
+
+/** Returns the id of the document that has the value. Locks the key until `transaction` ends. */
+export async function findUniqueKeyOwner(
+  transaction: Transaction,
+  uniqueValue: UniqueValue,
+): Promise<string | undefined> {
+  return (await findDocument(transaction, 'uniqueKeys', getUniqueKeyId(uniqueValue)))?.documentId;
+}
+
+export function reserveUniqueKey(
+  transaction: Transaction,
+  uniqueValue: UniqueValue,
+  documentId: string,
+): void {
+  saveDocument(transaction, 'uniqueKeys', {
+    id: getUniqueKeyId(uniqueValue),
+    companyId: uniqueValue.companyId,
+    documentId,
+  });
+}
+
+export function releaseUniqueKey(transaction: Transaction, uniqueValue: UniqueValue): void {
+  transaction.delete(getCollection('uniqueKeys').doc(getUniqueKeyId(uniqueValue)));
+}

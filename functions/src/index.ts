@@ -1,0 +1,10 @@
+export * from './catalogue';
+export * from './organization';
+export * from './planning';
+export { postOperations } from './posting/postOperations';
+export * from './reports';
+export { acknowledgeReviewFlag } from './review/acknowledgeReviewFlag';
+export { resolveRejection } from './review/resolveRejection';
+export { getAccount } from './session/getAccount';
+export { getSyncContext } from './session/getSyncContext';
+export { startDeviceSession } from './session/startDeviceSession';
