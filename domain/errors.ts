@@ -20,6 +20,7 @@ export type CoreErrorCode =
   | 'invalidCredentials'
   | 'tooManyAttempts'
   | 'weakPassword'
+  | 'wrongPassword'
   | 'storageFailed'
   | 'invoiceEmpty'
   | 'tooManyInvoiceLines'

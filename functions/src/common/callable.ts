@@ -9,6 +9,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { ValidationError, type Schema } from 'yup';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
+import { FUNCTIONS_REGION } from '@/domain/api/region';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import type { Role, User } from '@/domain/types';
 
@@ -72,7 +73,7 @@ export function defineCallable<Name extends CallableName>(
 export function defineAccountCallable<Name extends CallableName>(
   handleRequest: (data: unknown, token: DecodedIdToken) => Promise<CallableOutput<Name>>,
 ): Callable<Name> {
-  return onCall({ memory: '1GiB' }, async (request) => {
+  return onCall({ region: FUNCTIONS_REGION, memory: '1GiB' }, async (request) => {
     try {
       if (!request.auth) throw new AppError('sessionExpired', 'Request has no ID token');
       return await handleRequest(request.data, { ...request.auth.token, uid: request.auth.uid });

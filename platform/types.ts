@@ -1,0 +1,33 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export type LocationResult =
+  { status: 'found'; coordinates: Coordinates } | { status: 'denied' | 'unavailable' };
+
+export interface HtmlDocument {
+  /** Without an extension. */
+  fileName: string;
+  html: string;
+}
+
+export interface CsvFile {
+  /** Without an extension. */
+  fileName: string;
+  content: string;
+}
+
+/** Reports `error` for diagnosis. It must never throw, and `context` must hold no customer data. */
+export type ErrorReporter = (error: unknown, context: string) => void;
+
+/** The device capabilities that an entry point passes to the app. */
+export interface PlatformAdapters {
+  getHardwareId(): Promise<string>;
+  reportError: ErrorReporter;
+  getCurrentLocation(): Promise<LocationResult>;
+  /** Opens the system print dialog. Closing the dialog without printing is not an error. */
+  printDocument(document: HtmlDocument): Promise<void>;
+  sharePdf(document: HtmlDocument): Promise<void>;
+  shareCsv(file: CsvFile): Promise<void>;
+}
