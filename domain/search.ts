@@ -48,7 +48,7 @@ export function createSearchIndex<Item>(
 
 /** Returns the items that contain every word of `query`; those that start with it come first. */
 export function searchIndex<Item>({ items, texts }: SearchIndex<Item>, query: string): Item[] {
-  const [firstWord, ...otherWords] = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const [firstWord, ...otherWords] = splitQuery(query);
   if (firstWord === undefined) return items;
 
   const prefixMatches: Item[] = [];
@@ -60,6 +60,15 @@ export function searchIndex<Item>({ items, texts }: SearchIndex<Item>, query: st
     (matchOffset === 0 ? prefixMatches : otherMatches).push(items[index] as Item);
   }
   return prefixMatches.concat(otherMatches);
+}
+
+/** For a short list that needs no index. */
+export function matchesQuery(text: string, query: string): boolean {
+  return includesAll(normalizeSearchText(text), splitQuery(query));
+}
+
+function splitQuery(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
 function includesAll(text: string, words: string[]): boolean {

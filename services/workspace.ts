@@ -7,6 +7,7 @@ import type { ScopedStorage } from '@/lib/storage';
 import { CachedProfile, createSessionStorage } from '@/stores/cachedProfile';
 import { Drafts } from '@/stores/drafts';
 import { createProjectionStore } from '@/stores/projectionStore';
+import { createQueryPersister, type QueryPersister } from '@/stores/queryPersister';
 import { OperationQueue } from '@/stores/queue/operationQueue';
 import { createDelegateStorage, readCheckpoint } from '@/stores/queue/queueStorage';
 import { Replica } from '@/stores/replica/replica';
@@ -33,6 +34,7 @@ export interface WorkspaceStores {
 /** The state of one signed-in user. It is created at sign-in and discarded at sign-out. */
 export interface Workspace extends WorkspaceStores {
   sync: SyncEngine;
+  queryPersister: QueryPersister;
   close(): void;
 }
 
@@ -84,6 +86,7 @@ export async function openWorkspace(
   return {
     ...stores,
     sync,
+    queryPersister: createQueryPersister(replicaStorage),
     close() {
       sync.stop();
       for (const storage of [sessionStorage, replicaStorage, delegateStorage]) storage.close();

@@ -1,7 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 
-import type { RejectionDecision } from '../api/review';
 import { createChoiceSchema, idSchema, reasonSchema } from './fields';
+import type { RejectionDecision } from '../api/review';
 
 export const rejectionDecisionSchema: ObjectSchema<RejectionDecision> = object({
   rejectionId: idSchema,

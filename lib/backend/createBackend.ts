@@ -6,31 +6,20 @@ import {
   signInWithEmailAndPassword,
   signOut,
   updatePassword,
-  type Auth,
   type User,
 } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore/lite';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
 import { AppError } from '@/domain/errors';
 
 import { toAppError } from './errors';
+import type { FirebaseClient } from './firebaseClient';
 import { readDocument, readPage, writeEnvelopes } from './firestore';
 import type { Backend } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-
-/**
- * `firestore` is Firestore Lite. In the full SDK, an offline write never settles and replays later
- * from a hidden queue, and an offline query resolves empty.
- */
-export interface FirebaseClient {
-  auth: Auth;
-  firestore: Firestore;
-  functions: Functions;
-}
 
 export function createBackend({ auth, firestore, functions }: FirebaseClient): Backend {
   /**

@@ -1,18 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore/lite';
-import { getFunctions } from 'firebase/functions';
+import { getReactNativePersistence } from 'firebase/auth';
 
-import { FUNCTIONS_REGION } from '@/domain/api/region';
-
-import type { FirebaseClient } from './createBackend';
+import { createFirebaseClient, type FirebaseClient } from './firebaseClient';
 
 export function createNativeFirebaseClient(options: FirebaseOptions): FirebaseClient {
-  const app = initializeApp(options);
-  return {
-    auth: initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) }),
-    firestore: getFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
-  };
+  return createFirebaseClient(initializeApp(options), getReactNativePersistence(AsyncStorage));
 }

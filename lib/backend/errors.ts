@@ -1,5 +1,5 @@
-import { TimeoutError } from 'p-timeout';
 import { FirebaseError } from 'firebase/app';
+import { TimeoutError } from 'p-timeout';
 
 import { AppError, type ErrorCode } from '@/domain/errors';
 

@@ -1,8 +1,7 @@
-import type { DecodedIdToken } from 'firebase-admin/auth';
-
 import type { DeviceClaims } from '@/domain/api/session';
 import { AppError } from '@/domain/errors';
 import type { Device, User } from '@/domain/types';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { firestore } from './admin';
 import { findDocument } from './documents';

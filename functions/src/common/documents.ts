@@ -1,3 +1,5 @@
+import { AppError } from '@/domain/errors';
+import type { CollectionName, Collections } from '@/domain/types';
 import {
   FieldValue,
   type CollectionReference,
@@ -6,9 +8,6 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
-
-import { AppError } from '@/domain/errors';
-import type { CollectionName, Collections } from '@/domain/types';
 
 import { firestore } from './admin';
 

@@ -1,14 +1,17 @@
+import type { UniqueKey } from '@/domain/types';
+import { normalizeUniqueValue } from '@/domain/uniqueValues';
 import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 
-import { normalizeUniqueValue } from '@/domain/uniqueValues';
-
 import { findDocument, getCollection, saveDocument } from './documents';
 
-/** A value that at most one document of a company can have within `scope`, such as `sku`. */
+export type UniqueScope =
+  'sku' | 'barcode' | 'posClassName' | 'customerCode' | 'deviceId' | 'deviceLabel';
+
+/** A value that at most one document of a company can have within `scope`. */
 export interface UniqueValue {
   companyId: string;
-  scope: string;
+  scope: UniqueScope;
   value: string;
 }
 
@@ -31,11 +34,11 @@ export function reserveUniqueKey(
   uniqueValue: UniqueValue,
   documentId: string,
 ): void {
-  saveDocument(transaction, 'uniqueKeys', {
-    id: getUniqueKeyId(uniqueValue),
-    companyId: uniqueValue.companyId,
-    documentId,
-  });
+  saveDocument(transaction, 'uniqueKeys', createUniqueKey(uniqueValue, documentId));
+}
+
+export function createUniqueKey(uniqueValue: UniqueValue, documentId: string): UniqueKey {
+  return { id: getUniqueKeyId(uniqueValue), companyId: uniqueValue.companyId, documentId };
 }
 
 export function releaseUniqueKey(transaction: Transaction, uniqueValue: UniqueValue): void {

@@ -1,12 +1,11 @@
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-
 import { getMonthPeriod } from '@/domain/dates';
 import { listEffects, sumBalanceChanges, updateTourSales } from '@/domain/posting/effects';
 import { LEDGER_COLLECTIONS, type Ledger } from '@/domain/posting/ledger';
 import type { Installation } from '@/domain/types';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { getCollection, saveDocument } from '../common/documents';
 import { loadUpdatedSummaries } from './summaryDocuments';
+import { getCollection, saveDocument } from '../common/documents';
 
 /**
  * Writes the ledger's changed documents with the balances and summaries that follow from them.

@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import type { Ledger } from '@/domain/posting/ledger';
 import {
   collectIds,
@@ -8,9 +6,10 @@ import {
 } from '@/domain/posting/references';
 import { getInvoiceRejectionId } from '@/domain/posting/reviewItems';
 import { TrackedDocuments } from '@/domain/posting/trackedDocuments';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { findDocuments } from '../common/documents';
 import type { CatalogueCache } from './catalogueCache';
+import { findDocuments } from '../common/documents';
 
 type LedgerContext = Pick<Ledger, 'author' | 'latestBusinessDate'>;
 

@@ -1,10 +1,10 @@
 import { emptyRequestSchema } from '@/domain/schemas/fields';
 
+import { postUploadedOperations } from './postUploadedOperations';
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
 import { getDeviceClaims } from '../common/caller';
 import { getCollection, loadDocument } from '../common/documents';
-import { postUploadedOperations } from './postUploadedOperations';
 
 /** A call returns its progress after this time, well within the client's 15 s timeout. */
 const TIME_BUDGET_MS = 4_000;

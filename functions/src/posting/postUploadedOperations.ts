@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import {
   parseEnvelope,
   postOperation,
@@ -7,7 +5,11 @@ import {
 } from '@/domain/posting/operationPosting';
 import { getOperationReferences } from '@/domain/posting/references';
 import type { Company, Installation, OperationEnvelope } from '@/domain/types';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { createCatalogueCache, type CatalogueCache } from './catalogueCache';
+import { commitLedger } from './commitLedger';
+import { loadLedger } from './loadLedger';
 import { firestore } from '../common/admin';
 import {
   createCompanyQuery,
@@ -16,9 +18,6 @@ import {
   runQuery,
   updateDocument,
 } from '../common/documents';
-import { createCatalogueCache, type CatalogueCache } from './catalogueCache';
-import { commitLedger } from './commitLedger';
-import { loadLedger } from './loadLedger';
 
 const MAX_BATCH_OPERATION_COUNT = 50;
 /** Keeps a transaction of large invoices well below Firestore's request limit of 10 MiB. */

@@ -1,10 +1,10 @@
 import { idRequestSchema } from '@/domain/schemas/fields';
 import { OFFICE_ROLES } from '@/domain/types';
 
+import { createResolution } from './createResolution';
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
 import { loadCompanyDocument, updateDocument } from '../common/documents';
-import { createResolution } from './createResolution';
 
 export const acknowledgeReviewFlag = defineCallable<'acknowledgeReviewFlag'>({
   roles: OFFICE_ROLES,

@@ -1,19 +1,18 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import { parseEnvelope } from '@/domain/posting/operationPosting';
 import { getOperationReferences } from '@/domain/posting/references';
 import { applyResolution, canAcceptRejection } from '@/domain/posting/resolution';
 import { rejectionDecisionSchema } from '@/domain/schemas/review';
 import { OFFICE_ROLES, type Rejection, type Resolution } from '@/domain/types';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { createResolution } from './createResolution';
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
 import { loadCompanyDocument, loadDocument } from '../common/documents';
 import { createCatalogueCache } from '../posting/catalogueCache';
 import { commitLedger } from '../posting/commitLedger';
 import { loadLedger } from '../posting/loadLedger';
-import { createResolution } from './createResolution';
 
 export const resolveRejection = defineCallable<'resolveRejection'>({
   roles: OFFICE_ROLES,

@@ -1,10 +1,9 @@
-import { pick } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
-
 import type { DeviceClaims, DeviceSessionRequest } from '@/domain/api/session';
 import { deviceSessionRequestSchema } from '@/domain/schemas/session';
 import type { Device, Installation, User } from '@/domain/types';
+import { pick } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 
 import { auth, firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';

@@ -1,0 +1,84 @@
+import { selectionAsync } from 'expo-haptics';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { Button, EmptyState, ItemList, NoMatchState, showToast } from '@/components/ui';
+import type { Product } from '@/domain/types';
+import { useDelegateWorkspace } from '@/hooks/services';
+import { getErrorText } from '@/lib/errorText';
+import { t } from '@/lib/i18n';
+import { setDraftQuantity, type DraftTarget } from '@/services/sales/drafts';
+
+import { ProductRow } from './ProductRow';
+import { QuantitySheet } from './QuantitySheet';
+import { useListedProducts, type ProductFilter } from './useListedProducts';
+
+interface ProductListProps {
+  target: DraftTarget;
+  filter: ProductFilter;
+  query: string;
+  onShowAll(): void;
+}
+
+export function ProductList({ target, ...props }: ProductListProps): ReactElement {
+  const workspace = useDelegateWorkspace();
+  const products = useListedProducts(target, props.filter, props.query);
+  const [editedLine, setEditedLine] = useState<{ product: Product; qty: number } | null>(null);
+  const editQuantity = useCallback(
+    (product: Product, qty: number) => setEditedLine({ product, qty }),
+    [],
+  );
+  const changeQuantity = useCallback(
+    (product: Product, qty: number) => {
+      void selectionAsync();
+      setDraftQuantity(workspace, target, product, qty).catch((error: unknown) =>
+        showToast({ tone: 'danger', title: getErrorText(error) }),
+      );
+    },
+    [workspace, target],
+  );
+
+  return (
+    <>
+      <ItemList
+        items={products}
+        scrollResetKey={props.query}
+        renderItem={(product) => (
+          <ProductRow
+            draftId={target.draftId}
+            product={product}
+            onChange={changeQuantity}
+            onEdit={editQuantity}
+          />
+        )}
+        placeholder={<ProductPlaceholder {...props} />}
+      />
+      {editedLine && (
+        <QuantitySheet
+          {...editedLine}
+          onChange={(qty) => changeQuantity(editedLine.product, qty)}
+          onClose={() => setEditedLine(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function ProductPlaceholder({
+  filter,
+  query,
+  onShowAll,
+}: Omit<ProductListProps, 'target'>): ReactElement {
+  if (query !== '') return <NoMatchState />;
+  if (filter === 'all')
+    return (
+      <EmptyState icon="package" title={t('editor.noProducts')} hint={t('editor.noProductsHint')} />
+    );
+  return (
+    <EmptyState
+      icon="package"
+      title={t(filter === 'onInvoice' ? 'editor.noLines' : 'editor.noPurchases')}
+    >
+      <Button variant="tinted" label={t('editor.showAll')} onPress={onShowAll} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './ChoiceFields';
+export * from './DiscardGuard';
+export * from './FieldMessage';
+export * from './TextField';

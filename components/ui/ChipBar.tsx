@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { radius, shadows, spacing, TOUCH_SIZE, useColors } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  /** Shown after the label; `chevron-down` marks a chip that opens a picker. */
+  icon?: IconName;
+}
+
+export function Chip({ label, isSelected, onPress, icon }: ChipProps): ReactElement {
+  const colors = useColors();
+  const contentColor = isSelected ? 'onPrimary' : 'textMuted';
+  return (
+    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.touchTarget}>
+      <View
+        style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+      >
+        <Text variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} color={contentColor} size={14} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row of chips that scrolls to the edges of a padded screen. */
+export function ChipBar({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  barContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  touchTarget: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.chip,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    boxShadow: shadows.card,
+  },
+  label: { maxWidth: 220 },
+});

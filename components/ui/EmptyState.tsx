@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ErrorCode } from '@/domain/errors';
+import { getErrorCodeText } from '@/lib/errorText';
+import { t } from '@/lib/i18n';
+import { spacing, type Tone } from '@/theme';
+
+import { Button } from './Button';
+import { IconCircle, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  tone?: Tone;
+  /** The buttons that lead out of the state. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, tone, children }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconCircle icon={icon} tone={tone} size={96} />
+      <Text variant="screenTitle" isCentered style={styles.title}>
+        {title}
+      </Text>
+      {hint ? (
+        <Text color="textMuted" isCentered>
+          {hint}
+        </Text>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+export function NoMatchState(): ReactElement {
+  return (
+    <EmptyState
+      icon="search"
+      tone="textMuted"
+      title={t('common.noMatch.title')}
+      hint={t('common.noMatch.hint')}
+    />
+  );
+}
+
+export function ErrorState({
+  errorCode,
+  onRetry,
+}: {
+  errorCode: ErrorCode;
+  onRetry(): void;
+}): ReactElement {
+  const isOffline = errorCode === 'unreachable';
+  return (
+    <EmptyState
+      icon={isOffline ? 'wifi-off' : 'alert-circle'}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={t('common.loadFailed')}
+      hint={getErrorCodeText(errorCode)}
+    >
+      <Button icon="refresh-cw" label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 56,
+  },
+  title: { marginTop: spacing.sm },
+  actions: { marginTop: spacing.sm, minWidth: 200, gap: spacing.sm },
+});

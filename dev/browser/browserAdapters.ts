@@ -1,0 +1,44 @@
+import type { CsvFile, HtmlDocument, LocationResult, PlatformAdapters } from '@/platform/types';
+
+import { reportToConsole } from '../reportToConsole';
+import { readHardwareId } from './simulatedDevice';
+
+/** A browser cannot make a PDF or open a share sheet, so shared files are downloaded instead. */
+export const browserAdapters: PlatformAdapters = {
+  getHardwareId: () => Promise.resolve(readHardwareId()),
+  reportError: reportToConsole,
+  getCurrentLocation,
+  printDocument,
+  sharePdf: ({ fileName, html }: HtmlDocument) => downloadFile(`${fileName}.html`, html),
+  shareCsv: ({ fileName, content }: CsvFile) => downloadFile(`${fileName}.csv`, content),
+};
+
+function getCurrentLocation(): Promise<LocationResult> {
+  return new Promise((resolve) => {
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) =>
+        resolve({ status: 'found', coordinates: { lat: coords.latitude, lng: coords.longitude } }),
+      (error) =>
+        resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
+    );
+  });
+}
+
+function printDocument({ html }: HtmlDocument): Promise<void> {
+  const frame = Object.assign(document.createElement('iframe'), { hidden: true, srcdoc: html });
+  return new Promise((resolve) => {
+    frame.addEventListener('load', () => {
+      frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+      frame.contentWindow?.print();
+      resolve();
+    });
+    document.body.append(frame);
+  });
+}
+
+function downloadFile(fileName: string, content: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([content]));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+  return Promise.resolve();
+}

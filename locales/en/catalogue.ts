@@ -1,0 +1,2 @@
+export const catalogueErrors = {};
+export const catalogueTexts = {};

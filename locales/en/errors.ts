@@ -1,0 +1,47 @@
+import type { CoreErrorCode } from '@/domain/errors';
+import type { ValidationKey } from '@/domain/schemas/messages';
+
+export const coreErrors: Record<CoreErrorCode, string> = {
+  sessionExpired: 'Your session has ended. Sign in again.',
+  accountUnknown: 'This account does not belong to a company. Ask your admin to add you.',
+  accountDeactivated: 'Your account has been deactivated. Contact your admin.',
+  deviceNotRegistered: 'This device is not registered to your company',
+  unreachable: 'Cannot connect',
+  unexpected: 'Something went wrong. Try again.',
+  forbidden: 'You are not allowed to do this.',
+  notFound: 'This record no longer exists.',
+  invalidInput: 'A value is not valid. Check it and try again.',
+  invalidCredentials: 'Wrong e-mail or password',
+  tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+  weakPassword: 'Choose a stronger password.',
+  wrongPassword: 'This is not your current password',
+  storageFailed: 'Not saved. Free some storage on this device and try again.',
+  invoiceEmpty: 'Add at least one product.',
+  tooManyInvoiceLines: 'An invoice can have up to {{maxLineCount}} lines.',
+  amountTooLarge: 'A total cannot be more than {{maxAmount}}.',
+  dailyDocumentLimit:
+    'This device has reached the limit of {{maxDocumentCount}} numbers for today.',
+  productUnavailable: 'A product on this invoice is no longer sold. Remove it first.',
+  customerUnavailable: 'This customer is not available on this device. Sync and try again.',
+  creditBlocked: 'This sale is over the credit limit. It can only be paid in cash.',
+  invoiceNotVoidable: 'An invoice can be voided only on the day it was issued.',
+  invalidTourState: 'This tour has changed, so this is no longer possible.',
+};
+
+export const validation: Record<ValidationKey, string> = {
+  required: 'Required',
+  invalid: 'This value is not valid',
+  tooLong: 'Use at most {{limit}} characters',
+  tooShort: 'Use at least {{limit}} characters',
+  tooMany: 'The limit is {{limit}}',
+  controlCharacters: 'Remove tabs and invisible characters',
+  email: 'Enter an e-mail address, like name@company.com',
+  date: 'Choose a date',
+  amount: 'Enter an amount with at most 2 decimals and no thousands separator',
+  amountNegative: 'The amount cannot be negative',
+  amountNotPositive: 'The amount must be more than 0',
+  amountTooLarge: 'The amount cannot be more than {{maxAmount}}',
+  percent: 'Enter a percentage from 0 to 100, with at most 3 decimals',
+  quantity: 'Enter more than 0 and up to {{maxQuantity}}, with at most 3 decimals',
+  passwordMismatch: 'The passwords do not match',
+};

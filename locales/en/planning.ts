@@ -1,0 +1,2 @@
+export const planningErrors = {};
+export const planningTexts = {};

@@ -1,0 +1,2 @@
+export const reportErrors = {};
+export const reportTexts = {};

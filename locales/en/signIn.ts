@@ -1,0 +1,22 @@
+export const signIn = {
+  tagline: 'Routes, invoices and payments, on or offline',
+  email: 'E-mail',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  submit: 'Sign in',
+  deviceId: 'Device ID {{hardwareId}}',
+  copyDeviceId: 'Copy device ID',
+  unreachableHint: 'Signing in needs an internet connection.',
+  unsent_one: '{{count}} unsent change is on this device',
+  unsent_other: '{{count}} unsent changes are on this device',
+  unsentHint: 'Syncing resumes when the same delegate signs in here. Do not uninstall the app.',
+  forgotPassword: 'Forgot password?',
+  reset: {
+    title: 'Reset your password',
+    hint: 'We will e-mail you a link. If you have no mailbox, ask your admin for a temporary password.',
+    submit: 'Send link',
+    sent: 'Check your e-mail',
+    sentHint: 'If the address has an account, a link is on its way.',
+  },
+};

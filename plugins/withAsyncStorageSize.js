@@ -1,0 +1,19 @@
+const { withGradleProperties } = require('expo/config-plugins');
+
+const PROPERTY_KEY = 'AsyncStorage_db_size_in_MB';
+
+/**
+ * Raises the total size of AsyncStorage on Android, which is 6 MB by default.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin<{ sizeMb: number }>}
+ */
+module.exports = function withAsyncStorageSize(config, { sizeMb }) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const otherProperties = gradleConfig.modResults.filter(({ key }) => key !== PROPERTY_KEY);
+    gradleConfig.modResults = [
+      ...otherProperties,
+      { type: 'property', key: PROPERTY_KEY, value: String(sizeMb) },
+    ];
+    return gradleConfig;
+  });
+};
