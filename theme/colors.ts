@@ -58,3 +58,8 @@ export const shadows = {
 export function getTint(color: string): string {
   return `${color}24`;
 }
+
+/** Returns `color` (`#RRGGBB`) at 0 % opacity, for a gradient that fades without turning grey. */
+export function getTransparent(color: string): string {
+  return `${color}00`;
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Gradient, Icon, Text } from '@/components/ui';
 import { radius, spacing, useColors } from '@/theme';
@@ -19,7 +19,8 @@ export function BrandBanner({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasRoomForLogo = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT && !isKeyboardVisible;
+  const hasRoomForLogo =
+    useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT && !isKeyboardVisible;
   return (
     <Gradient style={[styles.banner, { paddingTop: insets.top + spacing.xl }]}>
       {hasRoomForLogo && (

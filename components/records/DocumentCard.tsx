@@ -46,6 +46,6 @@ export function FigureList({ figures }: { figures: PrintableFigure[] }): ReactEl
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lineTexts: { flex: 1 },
-  figures: { gap: spacing.xs },
+  figures: { gap: spacing.xs, paddingBottom: spacing.xs },
   totalDivider: { marginTop: spacing.xs, marginBottom: spacing.sm },
 });

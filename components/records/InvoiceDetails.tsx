@@ -50,8 +50,8 @@ export function InvoiceDetails({
         <SyncBadge syncState={invoice.syncState} />
       </DocumentSummary>
       <InvoiceNotice invoice={invoice} />
-      <DocumentCard document={document} />
       <DocumentActions document={document} />
+      <DocumentCard document={document} />
     </>
   );
 }

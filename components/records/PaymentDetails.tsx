@@ -24,8 +24,8 @@ export function PaymentDetails({ payment }: { payment: Payment }): ReactElement 
         {payment.isReversed && <Badge tone="warning" label={t('documents.reversed')} />}
         <SyncBadge syncState={payment.syncState} />
       </DocumentSummary>
-      <DocumentCard document={document} />
       <DocumentActions document={document} />
+      <DocumentCard document={document} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALE, spacing, typography, useColors, type ColorName } from '@/theme';
 
@@ -41,7 +40,7 @@ export function FigureRow({
 /** Figures in columns. Values too long for their column are shown as rows instead. */
 export function FigureStrip({ figures }: { figures: Figure[] }): ReactElement {
   const colors = useColors();
-  const columnWidth = (useSafeAreaFrame().width - 2 * spacing.lg) / figures.length - spacing.md;
+  const columnWidth = (useWindowDimensions().width - 2 * spacing.lg) / figures.length - spacing.md;
   const characterCount = Math.max(...figures.map(({ value }) => value.length));
   const fontSize = useFittedFontSize(characterCount, columnWidth, typography.screenTitle.fontSize);
 
@@ -85,7 +84,7 @@ export function LargeAmount({
   currency: string;
   color?: ColorName;
 }): ReactElement {
-  const availableWidth = useSafeAreaFrame().width - 2 * spacing.lg - CURRENCY_LABEL_WIDTH;
+  const availableWidth = useWindowDimensions().width - 2 * spacing.lg - CURRENCY_LABEL_WIDTH;
   const fontSize = useFittedFontSize(value.length, availableWidth, typography.amount.fontSize);
   return (
     <Text variant="amount" color={color} style={{ fontSize }}>

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
 import { ANIMATION_DURATION_MS, radius, spacing, useColors } from '@/theme';
@@ -53,7 +53,7 @@ function SheetPanel({
 }: SheetProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const maxHeight = useSafeAreaFrame().height - insets.top - spacing.xl;
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
 
   const slideOffset = useSharedValue(SLIDE_DISTANCE);
   useEffect(

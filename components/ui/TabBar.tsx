@@ -2,13 +2,20 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
-import { ANIMATION_DURATION_MS, radius, shadows, spacing, useColors } from '@/theme';
+import {
+  ANIMATION_DURATION_MS,
+  getTransparent,
+  radius,
+  shadows,
+  spacing,
+  useColors,
+} from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,7 +34,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const barHeight = BAR_HEIGHT + insets.bottom;
 
@@ -46,6 +53,11 @@ export function TabBar({
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={styles.container}
     >
+      <LinearGradient
+        colors={[getTransparent(colors.background), colors.background]}
+        locations={[0, 0.55]}
+        style={styles.fade}
+      />
       <View style={[styles.surface, { height: barHeight, backgroundColor: colors.background }]}>
         <Animated.View style={[{ marginStart: -width, width: 2 * width }, slideStyle]}>
           <Svg width={2 * width} height={barHeight}>
@@ -113,6 +125,14 @@ const styles = StyleSheet.create({
     bottom: 0,
     paddingTop: CIRCLE_OVERHANG,
     pointerEvents: 'box-none',
+  },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    height: CIRCLE_OVERHANG + radius.dialog,
+    pointerEvents: 'none',
   },
   surface: {
     overflow: 'hidden',

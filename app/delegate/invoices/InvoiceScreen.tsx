@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { InvoiceDetails } from '@/components/records/InvoiceDetails';
-import { Button, ButtonRow, EmptyState, Screen, StackHeader } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, HeaderAction, Screen, StackHeader } from '@/components/ui';
 import { canVoidInvoice, getCountedTotal, isInvoiceRejected } from '@/domain/invoices';
 import { findInvoicePayments } from '@/domain/payments';
 import { useProjection } from '@/hooks/delegateRecords';
@@ -29,7 +29,22 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
   const [openSheet, setOpenSheet] = useState<'payment' | 'void' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const header = <StackHeader title={t('documents.invoice')} subtitle={invoice?.number} />;
+  const header = (
+    <StackHeader
+      title={t('documents.invoice')}
+      subtitle={invoice?.number}
+      actions={
+        invoice &&
+        canVoidInvoice(invoice, today) && (
+          <HeaderAction
+            icon="slash"
+            label={t('invoices.void.action')}
+            onPress={() => setOpenSheet('void')}
+          />
+        )
+      }
+    />
+  );
   if (!invoice) {
     return (
       <Screen header={header}>
@@ -59,15 +74,6 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       <InvoiceDetails invoice={invoice} paidAmount={paidAmount} />
-      {canVoidInvoice(invoice, today) && (
-        <Button
-          variant="text"
-          tone="danger"
-          icon="slash"
-          label={t('invoices.void.action')}
-          onPress={() => setOpenSheet('void')}
-        />
-      )}
       {openSheet === 'payment' && (
         <PaymentSheet
           target={invoice}

@@ -41,3 +41,18 @@ export async function syncNow(phone: Phone) {
   await phone.tapButton('Sync now');
   await expect(phone.getText('0 pending')).toBeVisible();
 }
+
+/** From Today: sells at stop 1, skips stop 2 as closed, and ends the tour before stop 3. */
+export async function runStandardTour(phone: Phone) {
+  await phone.tapButton('Start tour');
+  await phone.tapButton('Open visit');
+  await issueStandardInvoice(phone);
+  await phone.tapButton('Next stop');
+  await phone.tapButton('Open visit');
+  await phone.tapButton('Skip');
+  await phone.chooseOption('Closed');
+  await phone.tapButton('Skip stop');
+  await phone.tapButton('End tour');
+  await phone.overlay.getByRole('button', { name: 'End tour' }).click();
+  await expect(phone.getText('Completed')).toBeVisible();
+}

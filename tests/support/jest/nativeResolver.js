@@ -2,7 +2,9 @@ const resolveReactNativeModule = require('@react-native/jest-preset/jest/resolve
 
 module.exports = function resolveModule(request, options) {
   // Firebase's React Native builds are ES modules; only Auth's differs in behaviour.
-  if (/^@?firebase\//.test(request) && request !== '@firebase/auth') {
+  const isFirebaseModule = /^@?firebase\//.test(request) && request !== '@firebase/auth';
+  // Fixtures use the Admin SDK, whose dependencies expect Node.
+  if (isFirebaseModule || ['uuid', 'jose'].includes(request)) {
     return options.defaultResolver(request, {
       ...options,
       conditions: ['node', 'require', 'default'],

@@ -3,6 +3,11 @@ const { configure } = require('@testing-library/react-native');
 Object.defineProperty(globalThis, 'fetch', { value: globalThis.nodeFetch, writable: true });
 configure({ asyncUtilTimeout: 30_000 });
 
+// These tests use real timers and a real server, so updates arrive outside `act` by design.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
