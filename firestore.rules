@@ -51,7 +51,7 @@ service cloud.firestore {
       function isValidEnvelope(operation) {
         return operation.keys().hasOnly(['id', 'companyId', 'ownerUid', 'installationId', 'sequence', 'content'])
           && operation.id == operationId
-          && operationId.size() <= 128
+          && operationId.matches('[A-Za-z0-9-]{1,128}')
           && operation.installationId == request.auth.token.installationId
           && operation.sequence is int
           && operation.sequence > 0

@@ -1,6 +1,6 @@
 import type { FirebaseApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/api/region';
@@ -16,6 +16,8 @@ export interface FirebaseClient {
 }
 
 export function createFirebaseClient(app: FirebaseApp, persistence: Persistence): FirebaseClient {
+  // By default, a failed request is written to the device log with its customer data.
+  setLogLevel('silent');
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),

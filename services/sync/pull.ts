@@ -42,8 +42,7 @@ export async function pullChanges(
   }
 
   const changes: ReplicaChanges = {};
-  reportPage(0);
-  await processConcurrently(listPulledCollections(user), async (name) => {
+  async function pullCollection(name: ReplicaCollectionName): Promise<void> {
     const query = createPullQuery(
       name,
       user,
@@ -51,14 +50,13 @@ export async function pullChanges(
     );
     const documents = await downloadPages(backend, query, reportPage);
     changes[name] = findChanges(name, replica, documents, subtractDays(serverTime, HISTORY_DAYS));
-  });
-  return changes;
-}
+  }
 
-function listPulledCollections(user: User): readonly ReplicaCollectionName[] {
-  return user.role === 'delegate'
-    ? [...CATALOGUE_COLLECTIONS, ...DELEGATE_COLLECTIONS]
-    : CATALOGUE_COLLECTIONS;
+  reportPage(0);
+  // Records are read before balances, so a balance always includes the records that are shown.
+  if (user.role === 'delegate') await processConcurrently(DELEGATE_COLLECTIONS, pullCollection);
+  await processConcurrently(CATALOGUE_COLLECTIONS, pullCollection);
+  return changes;
 }
 
 function getPullStart(

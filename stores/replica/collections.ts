@@ -6,7 +6,6 @@ export const CATALOGUE_COLLECTIONS = ['posClasses', 'products', 'customers'] as 
 /** Replicated for a delegate, and limited to their own documents. */
 export const DELEGATE_COLLECTIONS = ['invoices', 'payments', 'tours', 'rejections'] as const;
 
-/** In the order of saving: a record reaches storage before the balance that includes it. */
 export const REPLICA_COLLECTIONS = [...DELEGATE_COLLECTIONS, ...CATALOGUE_COLLECTIONS] as const;
 
 export type ReplicaCollectionName = (typeof REPLICA_COLLECTIONS)[number];

@@ -41,7 +41,7 @@ export class Replica {
 
   /** An incomplete or unreadable replica is discarded, and the next sync pulls everything. */
   static async load(storage: ScopedStorage): Promise<Replica> {
-    const storedReplica = await readReplica(storage);
+    const storedReplica = await readReplica(storage).catch(() => null);
     if (storedReplica) return new Replica(storage, storedReplica.shards, storedReplica.position);
     await clearReplica(storage);
     return new Replica(

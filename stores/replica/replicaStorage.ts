@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import { parseJson } from '@/domain/json';
 import type { EpochMs } from '@/domain/types';
 import { ScopedStorage, type KeyValueStorage } from '@/lib/storage';
@@ -11,6 +13,7 @@ import {
 import type { Shard } from './shards';
 
 const MANIFEST_KEY = 'manifest';
+const SHARD_KEY_PREFIX = 'shards/';
 
 export interface PullPosition {
   /** The server time before the last complete pull; the next pull starts from it. */
@@ -22,7 +25,7 @@ export interface PullPosition {
 export type ReplicaShards = Record<ReplicaCollectionName, Shard<ReplicaDocument>[]>;
 
 interface Manifest extends PullPosition {
-  shardCounts: Partial<Record<ReplicaCollectionName, number>>;
+  shardKeys: Partial<Record<ReplicaCollectionName, string[]>>;
 }
 
 /** Server data that can be pulled again. It is cleared at sign-out and before each sign-in. */
@@ -40,51 +43,53 @@ export async function clearReplica(storage: ScopedStorage): Promise<void> {
 export async function readReplica(
   storage: ScopedStorage,
 ): Promise<{ shards: ReplicaShards; position: PullPosition } | null> {
-  const values = await storage.readValues(await storage.listKeys()).catch(() => null);
-  const manifest = parseJson(values?.get(MANIFEST_KEY)) as Manifest | null;
-  if (!values || !manifest?.shardCounts) return null;
+  const manifest = parseJson(await storage.readValue(MANIFEST_KEY)) as Manifest | null;
+  if (!manifest?.shardKeys) return null;
+  const values = await storage.readValues(Object.values(manifest.shardKeys).flat());
 
   const shards: ReplicaShards = mapCollections(() => []);
   for (const name of REPLICA_COLLECTIONS) {
-    const shardCount = manifest.shardCounts[name];
-    if (shardCount === undefined) return null;
-    // An interrupted save can leave more shards than the manifest counts.
-    for (let index = 0; index < shardCount || values.has(getShardKey(name, index)); index += 1) {
-      const json = values.get(getShardKey(name, index)) ?? '';
+    const storageKeys = manifest.shardKeys[name];
+    if (!storageKeys) return null;
+    for (const storageKey of storageKeys) {
+      const json = values.get(storageKey) ?? '';
       const documents = parseJson(json);
       if (!Array.isArray(documents)) return null;
       shards[name].push({
         documents: documents as ReplicaDocument[],
         jsonLength: json.length,
-        isSaved: true,
+        storageKey,
       });
     }
   }
   return { shards, position: { cursor: manifest.cursor, pulledAt: manifest.pulledAt } };
 }
 
-/** Writes the changed shards and then the cursor, so the cursor is never ahead of the data. */
+/**
+ * Writes changed shards under new keys, and then the manifest that names them. The manifest is the
+ * commit point, so an interrupted save never pairs new invoices with old balances.
+ */
 export async function writeReplica(
   storage: ScopedStorage,
   shards: ReplicaShards,
   position: PullPosition,
 ): Promise<void> {
+  const shardKeys = mapCollections((): string[] => []);
   for (const name of REPLICA_COLLECTIONS) {
     for (const [index, shard] of shards[name].entries()) {
-      if (shard.isSaved) continue;
-      const json = JSON.stringify(shard.documents);
-      await storage.writeValue(getShardKey(name, index), json);
-      shard.jsonLength = json.length;
-      shard.isSaved = true;
+      if (shard.storageKey === null) {
+        const storageKey = `${SHARD_KEY_PREFIX}${name}/${index}-${position.cursor}`;
+        const json = JSON.stringify(shard.documents);
+        await storage.writeValue(storageKey, json);
+        shard.jsonLength = json.length;
+        shard.storageKey = storageKey;
+      }
+      shardKeys[name].push(shard.storageKey);
     }
   }
-  const manifest: Manifest = {
-    ...position,
-    shardCounts: mapCollections((name) => shards[name].length),
-  };
+  const manifest: Manifest = { ...position, shardKeys };
   await storage.writeValue(MANIFEST_KEY, JSON.stringify(manifest));
-}
 
-function getShardKey(name: ReplicaCollectionName, index: number): string {
-  return `${name}/${index}`;
+  const storedKeys = await storage.listKeys(SHARD_KEY_PREFIX);
+  await storage.removeValues(difference(storedKeys, Object.values(shardKeys).flat()));
 }

@@ -1,12 +1,13 @@
 /** In characters. At 3 bytes each, a shard stays far below Android's 2 MB limit per value. */
 const MAX_SHARD_LENGTH = 150_000;
 
-/** A group of documents that is stored as one value. A document never moves between shards. */
+/** A group of documents that is stored as one value. */
 export interface Shard<Document> {
   documents: Document[];
   /** The length of `documents` as JSON; an estimate until the shard is saved. */
   jsonLength: number;
-  isSaved: boolean;
+  /** `null` while the shard has unsaved changes. */
+  storageKey: string | null;
 }
 
 /** Applies `changes` (by id; `null` removes) to `shards` in place, marking each changed shard. */
@@ -21,7 +22,7 @@ export function applyShardChanges<Document extends { id: string }>(
     shard.documents = shard.documents.flatMap((document) =>
       changes.has(document.id) ? (changes.get(document.id) ?? []) : document,
     );
-    shard.isSaved = false;
+    shard.storageKey = null;
   }
   for (const document of newDocuments.values()) {
     if (document) insertDocument(shards, document);
@@ -35,10 +36,10 @@ function insertDocument<Document>(shards: Shard<Document>[], document: Document)
       candidate.documents.length === 0 || candidate.jsonLength + jsonLength <= MAX_SHARD_LENGTH,
   );
   if (!shard) {
-    shards.push({ documents: [document], jsonLength, isSaved: false });
+    shards.push({ documents: [document], jsonLength, storageKey: null });
     return;
   }
   shard.documents.push(document);
   shard.jsonLength += jsonLength;
-  shard.isSaved = false;
+  shard.storageKey = null;
 }
