@@ -26,7 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'tests/screenshots', timeout: 600_000 },
-    { name: 'bench', testDir: 'bench/ui', timeout: 600_000 },
+    { name: 'bench', testDir: 'tests/bench', timeout: 600_000 },
   ],
   webServer: {
     command: `npm run build:preview && sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`,

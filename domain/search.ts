@@ -1,4 +1,5 @@
 import { normalizeDigits } from './numberInput';
+import type { Customer, Product } from './types';
 
 /** Latin combining accents, and Arabic vowel marks, hamza marks and tatweel. */
 const DIACRITIC_PATTERN = /[\u0300-\u036F]|[\u064B-\u065F]|\u0670|\u0640/g;
@@ -34,6 +35,14 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(DIACRITIC_PATTERN, '')
     .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+export function getProductSearchText({ name, sku, barcode }: Product): string {
+  return `${name} ${sku} ${barcode ?? ''}`;
+}
+
+export function getCustomerSearchText({ name, code, address, phone }: Customer): string {
+  return `${name} ${code ?? ''} ${address} ${phone?.replace(/[\s()-]/g, '') ?? ''}`;
 }
 
 /** Normalizes each item once. `getText` starts with the text that the items are sorted by. */

@@ -1,6 +1,11 @@
 import { useStore } from 'zustand';
 
-import { createSearchIndex, type SearchIndex } from '@/domain/search';
+import {
+  createSearchIndex,
+  getCustomerSearchText,
+  getProductSearchText,
+  type SearchIndex,
+} from '@/domain/search';
 import type { Customer, Product } from '@/domain/types';
 import type { ReplicaState } from '@/stores/replica/replica';
 
@@ -18,22 +23,13 @@ export function useReplica<Value>(selectValue: (replica: ReplicaState) => Value)
 /** Every product, active or not. Query it with `searchIndex`. */
 export function useProductIndex(): SearchIndex<Product> {
   const products = useReplica((replica) => replica.products);
-  return getCachedIndex(
-    productIndexes,
-    products,
-    ({ name, sku, barcode }) => `${name} ${sku} ${barcode ?? ''}`,
-  );
+  return getCachedIndex(productIndexes, products, getProductSearchText);
 }
 
 /** Every customer, archived or not. Query it with `searchIndex`. */
 export function useCustomerIndex(): SearchIndex<Customer> {
   const customers = useReplica((replica) => replica.customers);
-  return getCachedIndex(
-    customerIndexes,
-    customers,
-    ({ name, code, address, phone }) =>
-      `${name} ${code ?? ''} ${address} ${phone?.replace(/[\s()-]/g, '') ?? ''}`,
-  );
+  return getCachedIndex(customerIndexes, customers, getCustomerSearchText);
 }
 
 function getCachedIndex<Item>(
