@@ -34,6 +34,7 @@ export function dropNextResponse(client: HeadlessClient, methodName: string) {
 export async function postModifiedSale(
   { handheld, standardSale }: HandheldFixture,
   modifyOperation: (operation: OperationOf<'issueInvoice'>) => void,
+  sequence?: number,
 ) {
   await handheld.issueInvoice(standardSale);
   const { queue } = handheld.delegateWorkspace.delegate;
@@ -42,7 +43,7 @@ export async function postModifiedSale(
   modifyOperation(operation);
 
   const envelope = createEnvelope(queue.installation, {
-    ...entry,
+    sequence: sequence ?? entry.sequence,
     operation,
     content: JSON.stringify(operation),
   });

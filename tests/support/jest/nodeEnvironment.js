@@ -1,6 +1,6 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-const fetchWithoutKeepAlive = require('./fetchWithoutKeepAlive');
+const { fetchWithoutKeepAlive } = require('./connections');
 
 module.exports = class NodeEnvironment extends TestEnvironment {
   async setup() {
