@@ -3,5 +3,7 @@ const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// An export inlines the address, and Metro's cache would otherwise keep that of an earlier run.
+config.cacheVersion = process.env.EXPO_PUBLIC_EMULATOR_ADDRESS;
 
 module.exports = config;
