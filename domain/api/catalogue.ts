@@ -1,2 +1,35 @@
-export type CatalogueErrorCode = never;
-export type CatalogueCallables = object;
+import type { Customer, PosClass, Product } from '../types';
+
+export type CatalogueErrorCode =
+  | 'skuTaken'
+  | 'barcodeTaken'
+  | 'posClassNameTaken'
+  | 'posClassInUse'
+  | 'posClassDeleted'
+  | 'customerCodeTaken'
+  | 'customerHasRecords';
+
+/** The fields of each document that a user enters. The server maintains the others. */
+export type ProductFields = Pick<
+  Product,
+  'sku' | 'name' | 'unit' | 'unitPrice' | 'barcode' | 'active'
+>;
+export type PosClassFields = Pick<PosClass, 'name' | 'discountPct'>;
+export type CustomerFields = Pick<
+  Customer,
+  'name' | 'code' | 'posClassId' | 'address' | 'lat' | 'lng' | 'phone' | 'taxNumber' | 'creditLimit'
+>;
+
+/** An unused `id` creates the document, so a retried request cannot create a second one. */
+export type ProductInput = ProductFields & { id: string };
+export type PosClassInput = PosClassFields & { id: string };
+export type CustomerInput = CustomerFields & { id: string };
+
+export interface CatalogueCallables {
+  saveProduct: { request: ProductInput; response: null };
+  savePosClass: { request: PosClassInput; response: null };
+  deletePosClass: { request: { id: string }; response: null };
+  saveCustomer: { request: CustomerInput; response: null };
+  deleteCustomer: { request: { id: string }; response: null };
+  setCustomerArchived: { request: { id: string; archived: boolean }; response: null };
+}
