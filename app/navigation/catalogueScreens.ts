@@ -1,6 +1,27 @@
 import type { ScreenMap, TabDefinition } from './types';
+import { CatalogueScreen } from '../admin/catalogue/CatalogueScreen';
+import { ProductFormScreen } from '../admin/catalogue/ProductFormScreen';
+import { CustomerDetailScreen } from '../common/customers/CustomerDetailScreen';
+import { CustomerFormScreen } from '../common/customers/CustomerFormScreen';
+import { CustomerListScreen } from '../common/customers/CustomerListScreen';
 
-export type CatalogueParams = Record<never, never>;
-export const CATALOGUE_SCREENS: ScreenMap<CatalogueParams> = {};
-export const CATALOGUE_TABS: TabDefinition[] = [];
-export const CUSTOMER_TABS: TabDefinition[] = [];
+/** A form without parameters adds a document. */
+export type CatalogueParams = {
+  ProductForm: { productId: string } | undefined;
+  CustomerDetail: { customerId: string };
+  CustomerForm: { customerId: string } | undefined;
+};
+
+export const CATALOGUE_SCREENS: ScreenMap<CatalogueParams> = {
+  ProductForm: ProductFormScreen,
+  CustomerDetail: CustomerDetailScreen,
+  CustomerForm: CustomerFormScreen,
+};
+
+export const CATALOGUE_TABS: TabDefinition[] = [
+  { name: 'Catalogue', icon: 'package', component: CatalogueScreen },
+];
+
+export const CUSTOMER_TABS: TabDefinition[] = [
+  { name: 'Customers', icon: 'shopping-bag', component: CustomerListScreen },
+];

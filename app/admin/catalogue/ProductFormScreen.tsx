@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { DecimalField, DiscardGuard, SwitchField, TextField } from '@/components/form';
+import { SaveActions } from '@/components/form/SaveActions';
+import { Screen, showToast, StackHeader } from '@/components/ui';
+import { toDecimalString } from '@/domain/money';
+import { productFieldsSchema } from '@/domain/schemas/catalogue';
+import { useMutatingCall } from '@/hooks/callables';
+import { useReplica } from '@/hooks/replica';
+import { useCompany, useWorkspace } from '@/hooks/services';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { t } from '@/lib/i18n';
+
+export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductForm'>): ReactElement {
+  const { dependencies } = useWorkspace();
+  const { currency } = useCompany();
+  const saveProduct = useMutatingCall('saveProduct');
+  const [id] = useState(() => route.params?.productId ?? dependencies.createId());
+  const product = useReplica((replica) => replica.products.get(id));
+  const form = useSchemaForm({
+    schema: productFieldsSchema,
+    defaultValues: {
+      name: product?.name ?? '',
+      sku: product?.sku ?? '',
+      unit: product?.unit ?? '',
+      unitPrice: product ? toDecimalString(product.unitPrice) : '',
+      barcode: product?.barcode ?? '',
+      active: product?.active ?? true,
+    },
+    async onSubmit(fields) {
+      await saveProduct({ ...fields, id });
+      showToast({ tone: 'success', title: t('productForm.saved') });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  const title = t(route.params ? 'productForm.editTitle' : 'productForm.addTitle');
+
+  return (
+    <Screen header={<StackHeader title={title} />} footer={<SaveActions form={form} />}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('productForm.name')}
+        {...form.getNextFieldProps('sku')}
+      />
+      <TextField
+        control={form.control}
+        name="sku"
+        label={t('productForm.sku')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.getNextFieldProps('unit')}
+      />
+      <TextField
+        control={form.control}
+        name="unit"
+        label={t('productForm.unit')}
+        hint={t('productForm.unitHint')}
+        autoCapitalize="none"
+        {...form.getNextFieldProps('unitPrice')}
+      />
+      <DecimalField
+        control={form.control}
+        name="unitPrice"
+        label={t('productForm.unitPrice')}
+        hint={t('productForm.unitPriceHint')}
+        suffix={currency}
+        {...form.getNextFieldProps('barcode')}
+      />
+      <TextField
+        control={form.control}
+        name="barcode"
+        label={t('productForm.barcode')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <SwitchField
+        control={form.control}
+        name="active"
+        label={t('productForm.active')}
+        hint={t('productForm.activeHint')}
+      />
+      <DiscardGuard isDirty={form.hasUnsavedInput} />
+    </Screen>
+  );
+}
