@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { HeadlessClient } from '@/dev/headless/headlessClient';
 import { buildCompany, buildUser } from '@/dev/seed/factories';
 import { insertDocuments } from '@/dev/seed/insertDocuments';
+import type { Customer, Product } from '@/domain/types';
 
 import { createCompanyFixture, signInClient, type CompanyFixture } from './company';
 
@@ -28,6 +30,18 @@ export async function addEstimatedRoute(
   const route = { id: randomUUID(), companyId, name, stops, distanceM: 4500, durationS: 540 };
   await insertDocuments({ routes: [route] });
   return route;
+}
+
+/** Adds `documents` as a pull would, without the time that storing them on the emulator takes. */
+export async function addToReplica(
+  { workspace: { replica } }: HeadlessClient,
+  name: 'products' | 'customers',
+  documents: (Product | Customer)[],
+) {
+  const changes = new Map(
+    documents.map((document) => [document.id, { ...document, updatedAt: 0 }]),
+  );
+  await replica.applyChanges({ [name]: changes }, replica.store.getState().position);
 }
 
 /** Issues the standard sale on the delegate's handheld, where it stays until `handheld.runSync`. */
