@@ -2,6 +2,7 @@ import { number, object, ref, string, type InferType, type ObjectSchema } from '
 
 import type { DeviceSessionRequest } from '../api/session';
 import { LIMITS } from '../limits';
+import { isTemporaryPassword } from '../temporaryPasswords';
 import {
   createRequiredTextSchema,
   emailSchema,
@@ -21,9 +22,16 @@ export type Credentials = InferType<typeof credentialsSchema>;
 
 export const passwordResetSchema = object({ email: emailSchema });
 
-export const passwordChangeSchema = object({
+export const passwordReplacementSchema = object({
+  newPassword: newPasswordSchema.test({
+    message: 'choosePassword.validation.unchanged',
+    skipAbsent: true,
+    test: (password) => !isTemporaryPassword(password),
+  }),
+});
+
+export const passwordChangeSchema = passwordReplacementSchema.shape({
   currentPassword: currentPasswordSchema,
-  newPassword: newPasswordSchema,
   repeatedPassword: string()
     .required(REQUIRED_MESSAGE)
     .oneOf([ref('newPassword')], createMessage('passwordMismatch')),

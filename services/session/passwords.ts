@@ -19,13 +19,43 @@ export async function changePassword(
   newPassword: string,
 ): Promise<void> {
   const credentials = { email: profile.store.getState().user.email, password: currentPassword };
-  try {
-    await sync.runExclusively(() => dependencies.backend.changePassword(credentials, newPassword));
-  } catch (cause) {
-    if (getErrorCode(cause) !== 'invalidCredentials') throw cause;
-    throw new AppError('wrongPassword', 'Reauthentication failed', {
-      field: 'currentPassword',
-      cause,
-    });
-  }
+  await sync
+    .runExclusively(() => dependencies.backend.changePassword(credentials, newPassword))
+    .catch(rethrowAsFieldError);
+}
+
+/** The closing sync restores a delegate's device claims and loads the cleared `mustChangePassword`. */
+export async function replaceTemporaryPassword(
+  { dependencies: { backend }, profile, sync }: Workspace,
+  temporaryPassword: string,
+  newPassword: string,
+): Promise<void> {
+  const { email } = profile.store.getState().user;
+  const signInWith = (password: string): Promise<void> =>
+    backend.signInWithPassword({ email, password });
+
+  await sync.runExclusively(async () => {
+    try {
+      await signInWith(temporaryPassword);
+    } catch (error) {
+      if (getErrorCode(error) !== 'invalidCredentials') throw error;
+      // An earlier attempt whose response was lost may have set the new password.
+      await signInWith(newPassword).catch(rethrowAsFieldError);
+    }
+    await backend.callFunction('replaceTemporaryPassword', { newPassword });
+    // The change revokes the refresh token of this session too.
+    await signInWith(newPassword);
+  });
+
+  const errorCode = await sync.runSync();
+  if (errorCode)
+    throw new AppError(errorCode, `Sync after a password change failed: errorCode=${errorCode}`);
+}
+
+function rethrowAsFieldError(cause: unknown): never {
+  if (getErrorCode(cause) !== 'invalidCredentials') throw cause;
+  throw new AppError('wrongPassword', 'Reauthentication failed', {
+    field: 'currentPassword',
+    cause,
+  });
 }
