@@ -3,11 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { OverlayHost } from '@/components/ui';
-import { useServices, WorkspaceContext } from '@/hooks/services';
+import { useServices, useUser, WorkspaceContext } from '@/hooks/services';
 import { useAutomaticSync } from '@/hooks/sync';
 import type { Workspace } from '@/services/workspace';
 import { useAppTheme } from '@/theme';
 
+import { ChoosePasswordScreen } from './auth/ChoosePasswordScreen';
+import { CompanySetupScreen } from './auth/CompanySetupScreen';
 import { SignInScreen } from './auth/SignInScreen';
 import { LaunchScreen } from './common/FallbackScreens';
 import { RoleNavigator } from './navigation/RoleNavigator';
@@ -27,6 +29,7 @@ export function SessionRoot(): ReactElement {
     <QueryProvider>
       <OverlayHost>
         {state.status === 'signedOut' && <SignInScreen signOutReason={state.reason} />}
+        {state.status === 'setupRequired' && <CompanySetupScreen />}
       </OverlayHost>
     </QueryProvider>
   );
@@ -39,10 +42,14 @@ function WorkspaceRoot({ workspace }: { workspace: Workspace }): ReactElement {
       <QueryProvider>
         <NavigationContainer theme={useAppTheme().navigation}>
           <OverlayHost>
-            <RoleNavigator />
+            <WorkspaceScreens />
           </OverlayHost>
         </NavigationContainer>
       </QueryProvider>
     </WorkspaceContext>
   );
+}
+
+function WorkspaceScreens(): ReactElement {
+  return useUser().mustChangePassword ? <ChoosePasswordScreen /> : <RoleNavigator />;
 }

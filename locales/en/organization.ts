@@ -22,7 +22,7 @@ const company = {
   currency: 'Currency code',
   currencyHint: 'Three letters, like SAR. Fixed after the first invoice or payment.',
   taxRate: 'Tax rate',
-  taxRateHint: 'Added to each new invoice. Enter 0 for no tax.',
+  taxRateHint: 'For new invoices. Enter 0 for no tax.',
   invoiceDetails: 'Printed on invoices',
   address: 'Address (optional)',
   phone: 'Phone (optional)',
@@ -45,7 +45,7 @@ const creditSetting = {
 
 const choosePassword = {
   title: 'Choose your password',
-  subtitle: 'Replace the temporary one from your admin',
+  subtitle: 'It replaces your temporary one',
   submit: 'Set password',
   lengthHint: 'At least 8 characters',
   validation: { unchanged: 'Choose a password of your own, not a temporary one' },
@@ -64,12 +64,13 @@ const people = {
     deactivated: 'Deactivated',
   },
   statuses: { active: 'Active', passwordPending: 'Invited', deactivated: 'Deactivated' },
+  delegateCount_zero: 'No delegates',
   delegateCount_one: '{{count}} delegate',
   delegateCount_other: '{{count}} delegates',
   name: 'Name',
   emailHint: 'Used to sign in. It does not need a mailbox.',
   roleHints: {
-    supervisor: 'Plans routes, assigns tours and reads reports.',
+    supervisor: 'Plans tours and reads reports.',
     delegate: 'Sells and collects on a registered device.',
   },
   supervisor: 'Reports to',
@@ -77,15 +78,25 @@ const people = {
   access: 'Access',
   active: 'Active',
   activeHint: 'Can sign in',
-  deactivation: 'They lose access as soon as you save',
+  deactivate: 'Deactivate',
+  deactivateTitle: 'Deactivate this person?',
+  deactivation: 'They lose access at once',
   deactivationHints: {
     supervisor: 'Their history is kept.',
     delegate:
       'Their history is kept. Unsent changes stay on their device until you activate them again.',
   },
-  promotion: 'Their devices will be unassigned',
-  promotionHint:
-    'Ask them to sync first. Unsent changes stay on a device until it is assigned back to them as a delegate.',
+  changeRole: 'Change role',
+  changeRoleTitle: 'Change their role?',
+  roleChanges: {
+    supervisor: 'Their devices will be unassigned',
+    delegate: 'They will need a device',
+  },
+  roleChangeHints: {
+    supervisor:
+      'Ask them to sync first. Unsent changes stay on a device until it is assigned back to them as a delegate.',
+    delegate: 'They cannot sign in until you assign one to them in Devices.',
+  },
   replacement: 'Move their delegates to',
   replacementHint_one: '{{count}} delegate needs a new supervisor.',
   replacementHint_other: '{{count}} delegates need a new supervisor.',
@@ -115,7 +126,7 @@ const devices = {
   addHint: 'Register the phone in your hand, or paste an ID that a delegate sent you.',
   alreadyRegistered:
     'The phone in your hand is already registered as {{label}}. For another, paste the ID that its delegate sent you.',
-  registerOther: 'Register another device',
+  registerOther: 'Enter a device ID',
   filters: {
     all: 'All',
     stale: 'Not syncing',

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { DiscardGuard, FormError, PasswordField } from '@/components/form';
-import { Button, Screen, showToast, StackHeader } from '@/components/ui';
+import { showToast } from '@/components/ui';
 import { passwordChangeSchema } from '@/domain/schemas/session';
 import { useWorkspace } from '@/hooks/services';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 import { changePassword } from '@/services/session/passwords';
 
+import { SaveFormScreen } from '../SaveFormScreen';
+import { EMPTY_PASSWORD_CHANGE, PasswordChangeFields } from './PasswordChangeFields';
+
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const workspace = useWorkspace();
   const form = useSchemaForm({
     schema: passwordChangeSchema,
-    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+    defaultValues: EMPTY_PASSWORD_CHANGE,
     async onSubmit({ currentPassword, newPassword }) {
       await changePassword(workspace, currentPassword, newPassword);
       showToast({ tone: 'success', title: t('account.password.changed') });
@@ -22,43 +24,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   });
 
   return (
-    <Screen
-      header={<StackHeader title={t('account.password.title')} />}
-      footer={
-        <>
-          <FormError message={form.errorMessage} />
-          <Button
-            icon="check"
-            label={t('common.save')}
-            onPress={form.submit}
-            isLoading={form.isSubmitting}
-          />
-        </>
-      }
-    >
-      <PasswordField
-        control={form.control}
-        name="currentPassword"
-        label={t('account.password.current')}
-        autoComplete="current-password"
-        {...form.getNextFieldProps('newPassword')}
-      />
-      <PasswordField
-        control={form.control}
-        name="newPassword"
-        label={t('account.password.new')}
-        autoComplete="new-password"
-        {...form.getNextFieldProps('repeatedPassword')}
-      />
-      <PasswordField
-        control={form.control}
-        name="repeatedPassword"
-        label={t('account.password.repeated')}
-        autoComplete="new-password"
-        returnKeyType="done"
-        onSubmitEditing={form.submit}
-      />
-      <DiscardGuard isDirty={form.hasUnsavedInput} />
-    </Screen>
+    <SaveFormScreen title={t('account.password.title')} form={form}>
+      <PasswordChangeFields form={form} currentPasswordLabel={t('account.password.current')} />
+    </SaveFormScreen>
   );
 }

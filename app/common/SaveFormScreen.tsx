@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { DiscardGuard, FormError } from '@/components/form';
+import { Button, Screen, StackHeader } from '@/components/ui';
+import type { SchemaForm } from '@/hooks/useSchemaForm';
+import { t } from '@/lib/i18n';
+
+interface SaveFormScreenProps<Values extends FieldValues> {
+  title: string;
+  form: SchemaForm<Values>;
+  /** Lets a sheet that completes the save leave the screen without a confirmation. */
+  isDiscardGuardDisabled?: boolean;
+  children: ReactNode;
+}
+
+/** A pushed form with Save at its bottom. It asks before leaving discards its input. */
+export function SaveFormScreen<Values extends FieldValues>({
+  title,
+  form,
+  isDiscardGuardDisabled,
+  children,
+}: SaveFormScreenProps<Values>): ReactElement {
+  return (
+    <Screen
+      header={<StackHeader title={title} />}
+      footer={
+        <>
+          <FormError message={form.errorMessage} />
+          <Button
+            icon="check"
+            label={t('common.save')}
+            onPress={form.submit}
+            isLoading={form.isSubmitting}
+          />
+        </>
+      }
+    >
+      {children}
+      <DiscardGuard isDirty={form.hasUnsavedInput && !isDiscardGuardDisabled} />
+    </Screen>
+  );
+}
