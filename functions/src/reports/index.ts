@@ -1,1 +1,1 @@
-export {};
+export { getReport } from './getReport';
