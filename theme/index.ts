@@ -1,3 +1,4 @@
+export * from './charts';
 export * from './colors';
 export * from './metrics';
 export * from './themes';
