@@ -1,6 +1,7 @@
 /** Documents with default values, for the seed, tests and benchmarks. Nothing here is stored. */
 
 import { toBusinessDate } from '@/domain/dates';
+import { createPlannedTour } from '@/domain/tourAssignment';
 import type { Company, Customer, Device, PosClass, Product, Tour, User } from '@/domain/types';
 import { randomUUID } from 'node:crypto';
 
@@ -103,25 +104,12 @@ export function buildTour(
   fields: Fields<Tour, 'companyId' | 'delegateId'>,
   customers: Pick<Customer, 'id' | 'name'>[],
 ): Tour {
-  return {
+  const defaultFields = {
     id: randomUUID(),
     routeId: randomUUID(),
     routeName: 'North Market',
     date: toBusinessDate(Date.now()),
-    state: 'planned',
-    startedAt: null,
-    endedAt: null,
-    salesTotal: 0,
-    visits: customers.map((customer, index) => ({
-      id: randomUUID(),
-      customerId: customer.id,
-      customerName: customer.name,
-      order: index + 1,
-      outcome: 'pending',
-      skipReason: null,
-      skipNote: null,
-      at: null,
-    })),
-    ...fields,
   };
+  const plannedTour = createPlannedTour({ ...defaultFields, ...fields }, customers, randomUUID);
+  return { ...plannedTour, ...fields };
 }
