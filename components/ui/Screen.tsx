@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 import { radius, shadows, spacing, useColors } from '@/theme';
@@ -18,19 +19,29 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+export type ScreenScrollView = KeyboardAwareScrollViewRef;
+
+interface ScrollingScreenProps extends ScreenProps {
+  onRefresh?(): Promise<unknown>;
+  /** For content that scrolls the screen, such as a list that is reordered by dragging. */
+  scrollRef?: Ref<ScreenScrollView>;
+}
+
 /** A screen whose content scrolls, and keeps the focused field above the keyboard. */
 export function Screen({
   header,
   footer,
   children,
   onRefresh,
-}: ScreenProps & { onRefresh?(): Promise<unknown> }): ReactElement {
+  scrollRef,
+}: ScrollingScreenProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={[styles.screen, { backgroundColor: useColors().background }]}>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(onRefresh)}
