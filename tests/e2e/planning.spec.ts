@@ -20,15 +20,21 @@ import {
 import { expect, test } from './support/test';
 
 const STOP_NAMES = ['Station Café', 'Palm Grocery', 'Corner Kiosk'];
-const DRAG_ACTIVATION_MS = 500;
+const DRAG_ACTIVATION_TIMEOUT_MS = 2_000;
 
 /** Presses the handle of a stop and moves it down by `distance`, without releasing it. */
 async function startDraggingStop({ page }: Phone, order: number, distance: number) {
   const handle = page.getByTestId(`drag-handle-${order}`);
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(DRAG_ACTIVATION_MS);
+  // The list ignores presses until it has measured its rows. A dragged row is scaled up.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handle.boundingBox()).width, { timeout: DRAG_ACTIVATION_TIMEOUT_MS })
+      .toBeGreaterThan(width);
+  }).toPass();
   await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: 30 });
 }
 

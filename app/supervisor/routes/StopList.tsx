@@ -5,7 +5,7 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import { Button, EmptyState, SectionHeader, type ScreenScrollView } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { spacing } from '@/theme';
+import { spacing, TOUCH_SIZE } from '@/theme';
 
 import { CustomerPickerSheet } from './CustomerPickerSheet';
 import { RouteStopRow } from './RouteStopRow';
@@ -54,6 +54,7 @@ export function StopList({ customerIds, onChange, scrollRef }: StopListProps): R
             scrollableRef={scrollRef}
             customHandle
             dragActivationDelay={0}
+            dragActivationFailOffset={TOUCH_SIZE}
             overDrag="vertical"
             activeItemScale={1.02}
             inactiveItemOpacity={0.7}
