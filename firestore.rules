@@ -113,6 +113,26 @@ service cloud.firestore {
       allow read: if canReadDelegateRecord();
     }
 
+    match /creditNotes/{id} {
+      allow read: if canReadDelegateRecord();
+    }
+
+    match /vans/{id} {
+      allow read: if canReadDelegateRecord();
+    }
+
+    match /stockMovements/{id} {
+      allow read: if canReadDelegateRecord();
+    }
+
+    match /settlements/{id} {
+      allow read: if canReadDelegateRecord();
+    }
+
+    match /openingBalances/{id} {
+      allow read: if isOfficeUser(resource.data.companyId);
+    }
+
     match /rejections/{id} {
       allow read: if canReadDelegateRecord();
     }

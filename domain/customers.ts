@@ -19,6 +19,7 @@ export function createCustomer(input: CustomerInput, companyId: string): Custome
     companyId,
     balance: 0,
     postedSequences: {},
+    recentCharges: {},
     hasFinancialRecords: false,
     archived: false,
     deleted: false,

@@ -1,11 +1,18 @@
 import { AppError } from './errors';
 import { LIMITS } from './limits';
-import type { BusinessDate, InstallationIdentity, Operation } from './types';
+import type { BusinessDate, InstallationIdentity, Operation, OperationType } from './types';
 
-const SERIES_PREFIXES = { invoice: '', receipt: 'R' } as const;
+const SERIES_PREFIXES = { invoice: '', receipt: 'R', creditNote: 'C', settlement: 'S' } as const;
 const INSTALLATION_RANGE_SIZE = LIMITS.dailyDocumentCount + 1;
 
 export type NumberSeries = keyof typeof SERIES_PREFIXES;
+
+const SERIES_BY_OPERATION_TYPE: Partial<Record<OperationType, NumberSeries>> = {
+  issueInvoice: 'invoice',
+  recordPayment: 'receipt',
+  issueCreditNote: 'creditNote',
+  submitSettlement: 'settlement',
+};
 
 /** How many numbers an installation has used, by series and business date. */
 export type DocumentCounters = Partial<Record<NumberSeries, Record<BusinessDate, number>>>;
@@ -37,8 +44,8 @@ export function advanceCounters(
   counters: DocumentCounters,
   operation: Operation,
 ): DocumentCounters {
-  const series = getNumberSeries(operation);
-  if (series === null) return counters;
+  const series = SERIES_BY_OPERATION_TYPE[operation.type];
+  if (!series) return counters;
   const counter = getCounter(counters, series, operation.businessDate) + 1;
   return { ...counters, [series]: { ...counters[series], [operation.businessDate]: counter } };
 }
@@ -49,10 +56,4 @@ function getCounter(
   businessDate: BusinessDate,
 ): number {
   return counters[series]?.[businessDate] ?? 0;
-}
-
-function getNumberSeries(operation: Operation): NumberSeries | null {
-  if (operation.type === 'issueInvoice') return 'invoice';
-  if (operation.type === 'recordPayment') return 'receipt';
-  return null;
 }

@@ -30,6 +30,11 @@ export type CoreErrorCode =
   | 'customerUnavailable'
   | 'creditBlocked'
   | 'invoiceNotVoidable'
+  | 'invoiceHasReturns'
+  | 'returnExceedsSale'
+  | 'vanStockDisabled'
+  | 'transferAlreadySaved'
+  | 'clockWrong'
   | 'invalidTourState';
 
 export type ErrorCode = CoreErrorCode | FeatureErrorCode;

@@ -11,6 +11,10 @@ export function createInvoice(
     status: 'issued',
     issuedAt: createdAt,
     paidAtIssue: payload.cashPaymentId === null ? 0 : payload.invoice.total,
+    paidAmount: 0,
+    creditedAmount: 0,
+    creditNoteIds: [],
+    returnedQuantities: {},
     postedAt: null,
     rejectionReason: null,
     resolution: null,
@@ -44,6 +48,15 @@ export function getCountedTotal(invoice: Invoice): MinorUnits {
   return isInvoiceCounted(invoice) ? invoice.total : 0;
 }
 
+/** Returns the part of the total that no payment or credit note naming the invoice has settled. */
+export function getOpenAmount(invoice: Invoice): MinorUnits {
+  return Math.max(0, getCountedTotal(invoice) - invoice.paidAmount - invoice.creditedAmount);
+}
+
 export function canVoidInvoice(invoice: Invoice, today: BusinessDate): boolean {
-  return invoice.status === 'issued' && invoice.businessDate === today;
+  return (
+    invoice.status === 'issued' &&
+    invoice.businessDate === today &&
+    invoice.creditNoteIds.length === 0
+  );
 }

@@ -6,6 +6,9 @@ export const LIMITS = {
   amount: 99_999_999_999,
   /** Documents of one series that one installation can number on one date. */
   dailyDocumentCount: 9_999,
+  /** Products in one load, unload or stock count. */
+  stockLineCount: 1_000,
+  expenseCount: 50,
   routeStopCount: 300,
   /** How far ahead of today a tour can be assigned. */
   tourLeadDays: 366,

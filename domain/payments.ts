@@ -4,7 +4,15 @@ import type { RecordOrigin } from './records';
 import type { EpochMs, MinorUnits, OperationOf, Payment, PaymentContent } from './types';
 
 export function createPayment(content: PaymentContent, origin: RecordOrigin, at: EpochMs): Payment {
-  return { ...content, ...origin, at, reversesPaymentId: null, isReversed: false };
+  return {
+    ...content,
+    ...origin,
+    at,
+    reversesPaymentId: null,
+    isReversed: false,
+    resolution: null,
+    settlementIndex: null,
+  };
 }
 
 /** Returns the payment inside a cash sale, or `null` for a sale on credit. */

@@ -1,10 +1,9 @@
 import type { DelegateRecord, InstallationIdentity, OperationHeader, SyncState } from './types';
 
 /** Who recorded an operation, and on which device. */
-export type OperationAuthor = Pick<
-  InstallationIdentity,
-  'companyId' | 'delegateId' | 'deviceDocumentId'
->;
+export type OperationAuthor = Pick<InstallationIdentity, 'companyId' | 'delegateId'> & {
+  deviceDocumentId: string | null;
+};
 
 export type RecordOrigin = Omit<DelegateRecord, 'id'>;
 

@@ -1,6 +1,7 @@
 import { isInvoiceCounted } from './invoices';
 import { SUMMARY_TOTAL_NAMES } from './types';
 import type {
+  CreditNote,
   Invoice,
   Payment,
   ProductSales,
@@ -52,6 +53,10 @@ export function summarizeInvoice(invoice: Invoice): Summary {
   return summary;
 }
 
+export function summarizeCreditNote({ isCounted, total, tax }: CreditNote): Summary {
+  return createSummary(isCounted ? { creditNoteCount: 1, returns: total, returnedTax: tax } : {});
+}
+
 export function summarizePayment(payment: Payment): Summary {
   return createSummary({ collected: payment.amount });
 }
@@ -69,9 +74,13 @@ export function summarizeTour(tour: Tour): Summary {
   });
 }
 
+export function calculateNetSales(totals: SummaryTotals): number {
+  return totals.sales - totals.returns;
+}
+
 /** Returns the change in customer debt that `totals` represents. */
 export function calculateOutstanding(totals: SummaryTotals): number {
-  return totals.sales - totals.collected;
+  return calculateNetSales(totals) - totals.collected;
 }
 
 function addAmounts(

@@ -63,13 +63,16 @@ export async function openWorkspace(
   const delegateStorage = createDelegateStorage(dependencies.storage, profile.user.id);
 
   const replica = await Replica.load(replicaStorage);
-  const stores: WorkspaceStores = {
+  const commonStores = {
     dependencies,
-    profile: new CachedProfile(sessionStorage, profile, dependencies.getTime),
     replica,
+    profile: new CachedProfile(sessionStorage, profile, dependencies.getTime),
+  };
+  const stores: WorkspaceStores = {
+    ...commonStores,
     delegate:
       profile.user.role === 'delegate'
-        ? await loadDelegateStores(dependencies, delegateStorage, replica)
+        ? await loadDelegateStores(commonStores, delegateStorage)
         : null,
   };
 
@@ -95,16 +98,15 @@ export async function openWorkspace(
 }
 
 async function loadDelegateStores(
-  dependencies: ServiceDependencies,
+  { dependencies, profile, replica }: Omit<WorkspaceStores, 'delegate'>,
   storage: ScopedStorage,
-  replica: Replica,
 ): Promise<DelegateStores> {
   const checkpoint = await readCheckpoint(storage);
   if (!checkpoint)
     throw new AppError('sessionExpired', 'Queue checkpoint is missing or unreadable');
 
   const queue = await OperationQueue.load(storage, checkpoint, dependencies);
-  const projection = createProjectionStore(replica, queue);
+  const projection = createProjectionStore(profile, replica, queue);
   const drafts = await Drafts.load(storage, (draftId) =>
     projection.getState().invoices.has(draftId),
   );

@@ -1,32 +1,35 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { projectOperations, type Projection } from '@/domain/projection';
+import { createVan } from '@/domain/vans';
 
+import type { CachedProfile } from './cachedProfile';
 import type { OperationQueue } from './queue/operationQueue';
 import type { QueueEntry } from './queue/queueStorage';
 import type { Replica } from './replica/replica';
 
 /** Returns a store that always holds `replica` with the entries of `queue` applied. */
 export function createProjectionStore(
+  profile: CachedProfile,
   replica: Replica,
   queue: OperationQueue,
 ): StoreApi<Projection> {
+  const { installation } = queue;
+
   function projectEntries(base: Projection, entries: QueueEntry[]): Projection {
     const queuedOperations = entries.flatMap(({ sequence, operation }) =>
       operation ? [{ sequence, operation }] : [],
     );
-    return projectOperations(
-      base,
-      queuedOperations,
-      queue.installation,
-      replica.store.getState().customers,
-    );
+    const { customers } = replica.store.getState();
+    const { tracksVanStock } = profile.store.getState().company;
+    return projectOperations(base, queuedOperations, { installation, customers, tracksVanStock });
   }
 
   function buildProjection(): Projection {
-    const { invoices, payments, tours } = replica.store.getState();
+    const documents = replica.store.getState();
+    const van = documents.vans.get(installation.delegateId) ?? createVan(installation);
     return projectEntries(
-      { invoices, payments, tours, balanceChanges: new Map() },
+      { ...documents, van, balanceChanges: new Map() },
       queue.store.getState().entries,
     );
   }

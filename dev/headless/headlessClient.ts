@@ -1,7 +1,15 @@
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
 import { createDraftLine } from '@/domain/drafts';
 import { AppError } from '@/domain/errors';
-import type { EpochMs, Invoice, Payment, VisitReference } from '@/domain/types';
+import type {
+  CreditNote,
+  EpochMs,
+  Invoice,
+  Payment,
+  ReturnedItem,
+  Settlement,
+  VisitReference,
+} from '@/domain/types';
 import { createBackend } from '@/lib/backend/createBackend';
 import { createFirebaseClient } from '@/lib/backend/firebaseClient';
 import type { Backend } from '@/lib/backend/types';
@@ -9,6 +17,8 @@ import type { ServiceDependencies } from '@/services/dependencies';
 import { saveDraftLines } from '@/services/sales/drafts';
 import { issueInvoice, type SaleTerms } from '@/services/sales/issueInvoice';
 import { recordPayment, type PaymentRequest } from '@/services/sales/recordPayment';
+import { issueCreditNote } from '@/services/sales/returns';
+import { submitSettlement, type SettlementRequest } from '@/services/sales/settlements';
 import { Session } from '@/services/session/session';
 import {
   assertDelegateWorkspace,
@@ -145,6 +155,31 @@ export class HeadlessClient {
     };
     await recordPayment(workspace, fullRequest);
     return getRequired(workspace.delegate.projection.getState().payments, fullRequest.paymentId);
+  }
+
+  async returnGoods(invoiceId: string, items: ReturnedItem[]): Promise<CreditNote> {
+    const workspace = this.delegateWorkspace;
+    const creditNoteId = randomUUID();
+    await issueCreditNote(workspace, { creditNoteId, invoiceId, items, reason: 'Not needed' });
+    return getRequired(workspace.delegate.projection.getState().creditNotes, creditNoteId);
+  }
+
+  async submitSettlement(request: Partial<SettlementRequest> = {}): Promise<Settlement> {
+    const workspace = this.delegateWorkspace;
+    const fullRequest: SettlementRequest = {
+      settlementId: randomUUID(),
+      countedCash: 0,
+      countedCheques: 0,
+      expenses: [],
+      stockCounts: [],
+      note: null,
+      ...request,
+    };
+    await submitSettlement(workspace, fullRequest);
+    return getRequired(
+      workspace.delegate.projection.getState().settlements,
+      fullRequest.settlementId,
+    );
   }
 
   /** Returns the invoice as the handheld shows it. */

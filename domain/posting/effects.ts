@@ -1,11 +1,15 @@
+import { sumBy } from 'es-toolkit';
+
+import { getOpenAmount } from '../invoices';
 import {
   addToSummary,
   calculateOutstanding,
+  summarizeCreditNote,
   summarizeInvoice,
   summarizePayment,
   summarizeTour,
 } from '../summaries';
-import type { BusinessDate, MinorUnits, Summary } from '../types';
+import type { BusinessDate, Customer, MinorUnits, Summary } from '../types';
 import { findOwnDocument, type Ledger } from './ledger';
 import type { DocumentChange } from './trackedDocuments';
 
@@ -20,6 +24,13 @@ export interface Effect {
   difference: Summary;
 }
 
+export interface BalanceChange {
+  customer: Customer;
+  amount: MinorUnits;
+  /** The changes to `customer.recentCharges`. */
+  chargesByDate: Record<BusinessDate, MinorUnits>;
+}
+
 export function listEffects(ledger: Ledger): Effect[] {
   const tourEffects = ledger.tours.listChanges().map((change) => ({
     businessDate: change.after.date,
@@ -30,6 +41,9 @@ export function listEffects(ledger: Ledger): Effect[] {
   return [
     ...ledger.invoices.listChanges().map((change) => createRecordEffect(change, summarizeInvoice)),
     ...ledger.payments.listChanges().map((change) => createRecordEffect(change, summarizePayment)),
+    ...ledger.creditNotes
+      .listChanges()
+      .map((change) => createRecordEffect(change, summarizeCreditNote)),
     ...tourEffects,
   ];
 }
@@ -44,20 +58,33 @@ export function updateTourSales(ledger: Ledger, effects: Effect[]): void {
 }
 
 /**
- * Returns the balance change by customer id. The customer of a rejection is included with 0,
- * because the handheld must learn that the balance now accounts for that operation.
+ * The customer of a rejection is included with an amount of 0, because the handheld must learn
+ * that the balance now accounts for that operation.
  */
-export function sumBalanceChanges(ledger: Ledger, effects: Effect[]): Map<string, MinorUnits> {
-  const balanceChanges = new Map<string, MinorUnits>();
-  function addBalanceChange(customerId: string | null, amount: MinorUnits): void {
-    if (customerId === null || !ledger.customers.has(customerId)) return;
-    balanceChanges.set(customerId, (balanceChanges.get(customerId) ?? 0) + amount);
-  }
+export function listBalanceChanges(ledger: Ledger, effects: Effect[]): BalanceChange[] {
+  const rejections = ledger.rejections.listChanges().map(({ after }) => after);
+  const customerIds = new Set(
+    [...effects, ...rejections].flatMap(({ customerId }) => customerId ?? []),
+  );
+  return [...customerIds].flatMap((customerId) => {
+    const customer = ledger.customers.get(customerId);
+    if (!customer) return [];
+    const customerEffects = effects.filter((effect) => effect.customerId === customerId);
+    const amount = sumBy(customerEffects, ({ difference }) =>
+      calculateOutstanding(difference.totals),
+    );
+    return [{ customer, amount, chargesByDate: sumChargeChanges(ledger, customerId) }];
+  });
+}
 
-  for (const { after } of ledger.rejections.listChanges()) addBalanceChange(after.customerId, 0);
-  for (const { customerId, difference } of effects)
-    addBalanceChange(customerId, calculateOutstanding(difference.totals));
-  return balanceChanges;
+function sumChargeChanges(ledger: Ledger, customerId: string): Record<BusinessDate, MinorUnits> {
+  const chargesByDate: Record<BusinessDate, MinorUnits> = {};
+  for (const { before, after } of ledger.invoices.listChanges()) {
+    if (after.customerId !== customerId) continue;
+    const change = getOpenAmount(after) - (before ? getOpenAmount(before) : 0);
+    chargesByDate[after.businessDate] = (chargesByDate[after.businessDate] ?? 0) + change;
+  }
+  return chargesByDate;
 }
 
 function createRecordEffect<Document extends Omit<Effect, 'difference'>>(

@@ -10,10 +10,11 @@
 import { createInvoice, isInvoiceRejected, markInvoiceVoid } from '../invoices';
 import { createCashSalePayment } from '../payments';
 import { getRecordOrigin } from '../records';
+import { toStockLines } from '../stock';
 import type { Invoice, OperationHeader, OperationOf, Resolution } from '../types';
 import { findRejectionReason } from './invoiceValidation';
 import { findOwnDocument, type Ledger } from './ledger';
-import { postPayment, reversePayment } from './paymentPosting';
+import { postPayment, postRefund } from './paymentPosting';
 import {
   addInvoiceRejection,
   closeInvoiceRejection,
@@ -23,6 +24,7 @@ import {
   rejectOperation,
 } from './reviewItems';
 import { recordVisit } from './tourPosting';
+import { moveTrackedStock } from './vanPosting';
 
 export function postIssue(ledger: Ledger, operation: OperationOf<'issueInvoice'>): void {
   const origin = getRecordOrigin(ledger.author, operation, 'synced');
@@ -37,6 +39,7 @@ export function postIssue(ledger: Ledger, operation: OperationOf<'issueInvoice'>
   postOrRejectInvoice(ledger, operation, invoice);
   // The goods and the cash have changed hands even when the invoice is rejected.
   recordVisit(ledger, invoice, invoice.issuedAt);
+  moveInvoiceStock(ledger, operation, invoice, 'sale');
   const payment = createCashSalePayment(operation, origin);
   if (payment) postPayment(ledger, operation, payment);
 }
@@ -66,6 +69,10 @@ export function postVoid(ledger: Ledger, operation: OperationOf<'voidInvoice'>):
   }
 
   const subject = describeInvoice(invoice);
+  if (invoice.creditNoteIds.length > 0) {
+    rejectOperation(ledger, operation, { kind: 'void', code: 'invoiceHasReturns', subject });
+    return;
+  }
   // A date before one already posted means that the handheld's clock was set back.
   const isBackdated =
     ledger.latestBusinessDate !== null && operation.businessDate < ledger.latestBusinessDate;
@@ -86,10 +93,11 @@ export function applyVoid(
   if (invoice.status === 'issued') {
     ledger.invoices.set({ ...markInvoiceVoid(invoice, operation), syncState: 'synced' });
     closeInvoiceRejection(ledger, invoice.id, null);
+    moveInvoiceStock(ledger, operation, invoice, 'void');
   }
   for (const paymentId of operation.payload.refundedPaymentIds) {
     const payment = findOwnDocument(ledger, ledger.payments, paymentId);
-    if (payment?.invoiceId === invoice.id) reversePayment(ledger, operation, payment);
+    if (payment?.invoiceId === invoice.id) postRefund(ledger, operation, payment);
   }
 }
 
@@ -107,6 +115,11 @@ export function markInvoicePosted(
     resolution,
   });
   closeInvoiceRejection(ledger, invoice.id, resolution);
+  // Goods that came back while the invoice was rejected are credited together with it.
+  for (const creditNoteId of invoice.creditNoteIds) {
+    const creditNote = ledger.creditNotes.get(creditNoteId);
+    if (creditNote) ledger.creditNotes.set({ ...creditNote, isCounted: true });
+  }
 }
 
 export function markInvoiceDismissed(
@@ -133,4 +146,20 @@ function postOrRejectInvoice(ledger: Ledger, operation: OperationHeader, invoice
   }
   ledger.invoices.set({ ...invoice, syncState: 'error', rejectionReason });
   addInvoiceRejection(ledger, operation, invoice, rejectionReason);
+}
+
+function moveInvoiceStock(
+  ledger: Ledger,
+  operation: OperationHeader,
+  invoice: Invoice,
+  kind: 'sale' | 'void',
+): void {
+  const knownLines = invoice.lines.filter((line) => ledger.products.has(line.productId));
+  const lines = toStockLines(knownLines, kind === 'sale' ? -1 : 1);
+  moveTrackedStock(ledger, invoice.id, {
+    kind,
+    lines,
+    at: operation.createdAt,
+    documentNumber: invoice.number,
+  });
 }

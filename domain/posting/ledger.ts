@@ -7,6 +7,8 @@ import type {
   EpochMs,
   PosClass,
   Product,
+  StockMovement,
+  Van,
 } from '../types';
 import type { TrackedDocuments } from './trackedDocuments';
 
@@ -14,6 +16,9 @@ import type { TrackedDocuments } from './trackedDocuments';
 export const LEDGER_COLLECTIONS = [
   'invoices',
   'payments',
+  'creditNotes',
+  'settlements',
+  'stockMovements',
   'tours',
   'rejections',
   'reviewFlags',
@@ -32,6 +37,9 @@ export interface Ledger extends LedgerDocuments {
   company: Company;
   serverTime: EpochMs;
   latestBusinessDate: BusinessDate | null;
+  van: Van;
+  /** The loads and unloads since the earliest stock count in this transaction. */
+  recentTransfers: StockMovement[];
   /** The three catalogue maps hold only documents of `company`. */
   customers: ReadonlyMap<string, Customer>;
   products: ReadonlyMap<string, Product>;

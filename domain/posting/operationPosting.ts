@@ -4,10 +4,12 @@ import { createPayment } from '../payments';
 import { getRecordOrigin } from '../records';
 import { isValidOperation } from '../schemas/operations';
 import type { Operation, OperationEnvelope, ReviewSubject } from '../types';
+import { postCreditNote } from './creditNotePosting';
 import { postIssue, postRetry, postVoid } from './invoicePosting';
 import { findOwnDocument, type Ledger } from './ledger';
 import { postPayment } from './paymentPosting';
 import {
+  describeCreditNote,
   describeInvoice,
   describePayment,
   EMPTY_SUBJECT,
@@ -15,6 +17,7 @@ import {
   rejectOperation,
 } from './reviewItems';
 import { postTourOperation } from './tourPosting';
+import { postSettlement } from './vanPosting';
 
 /** Returns `null` when the envelope's content is not a valid operation with the envelope's id. */
 export function parseEnvelope(envelope: OperationEnvelope): Operation | null {
@@ -66,6 +69,10 @@ function applyOperation(ledger: Ledger, operation: Operation): void {
         createPayment(operation.payload.payment, origin, operation.createdAt),
       );
     }
+    case 'issueCreditNote':
+      return postCreditNote(ledger, operation);
+    case 'submitSettlement':
+      return postSettlement(ledger, operation);
     case 'startTour':
     case 'skipVisit':
     case 'endTour':
@@ -81,5 +88,6 @@ function describeFinancialRecord(
   if (type === 'issueInvoice' && findOwnDocument(ledger, ledger.invoices, payload.invoice.id)) {
     return describeInvoice(payload.invoice);
   }
+  if (type === 'issueCreditNote') return describeCreditNote(payload.creditNote);
   return type === 'recordPayment' ? describePayment(payload.payment) : null;
 }

@@ -1,3 +1,4 @@
+import { AppError } from '../errors';
 import type { Operation, Rejection, RejectionCode, Resolution } from '../types';
 import { applyVoid, markInvoiceDismissed, markInvoicePosted } from './invoicePosting';
 import { findOwnDocument, type Ledger } from './ledger';
@@ -28,11 +29,12 @@ export function applyResolution(
   if (!invoice) return;
 
   const isAccepted = resolution.decision === 'accepted';
-  if (operation?.type === 'voidInvoice') {
-    if (isAccepted) applyVoid(ledger, invoice, operation);
-  } else if (isAccepted) {
-    markInvoicePosted(ledger, invoice, resolution);
-  } else {
-    markInvoiceDismissed(ledger, invoice, resolution);
+  if (rejection.kind === 'invoice') {
+    if (isAccepted) markInvoicePosted(ledger, invoice, resolution);
+    else markInvoiceDismissed(ledger, invoice, resolution);
+  } else if (isAccepted && operation?.type === 'voidInvoice') {
+    if (invoice.creditNoteIds.length > 0)
+      throw new AppError('invoiceHasReturns', `Invoice has a credit note: invoiceId=${invoice.id}`);
+    applyVoid(ledger, invoice, operation);
   }
 }

@@ -1,4 +1,5 @@
 import type {
+  CreditNoteContent,
   InvoiceContent,
   OperationHeader,
   PaymentContent,
@@ -31,6 +32,10 @@ export function createReason(
 export function describeInvoice(invoice: InvoiceContent): ReviewSubject {
   const { id, tourId, customerId, customerName, number, total } = invoice;
   return { invoiceId: id, tourId, customerId, customerName, documentNumber: number, amount: total };
+}
+
+export function describeCreditNote(creditNote: CreditNoteContent): ReviewSubject {
+  return { ...describeInvoice(creditNote), invoiceId: creditNote.invoiceId };
 }
 
 export function describePayment(payment: PaymentContent): ReviewSubject {

@@ -91,17 +91,25 @@ export const amountSchema = createNumberSchema(parseAmount, createMessage('amoun
 
 export const positiveAmountSchema = amountSchema.min(1, createMessage('amountNotPositive'));
 
-export const percentSchema = createNumberSchema(parsePercent, createMessage('percent')).test({
-  message: createMessage('percent'),
-  skipAbsent: true,
-  test: (percent) => parsePercent(String(percent)) !== null,
-});
+export const percentSchema = createDecimalSchema(parsePercent, createMessage('percent'));
+export const quantitySchema = createDecimalSchema(parseQuantity, createMessage('quantity'));
+/** A counted quantity, which can be 0. */
+export const countSchema = createDecimalSchema(
+  (text) => (parseDecimal(text, 3) === 0 ? 0 : parseQuantity(text)),
+  createMessage('count'),
+);
 
-export const quantitySchema = createNumberSchema(parseQuantity, createMessage('quantity')).test({
-  message: createMessage('quantity'),
-  skipAbsent: true,
-  test: (qty) => parseQuantity(String(qty)) !== null,
-});
+/** Holds a number from a request to the same rules as the text of a form. */
+function createDecimalSchema(
+  parseText: (text: string) => number | null,
+  message: string,
+): NumberSchema<number> {
+  return createNumberSchema(parseText, message).test({
+    message,
+    skipAbsent: true,
+    test: (value) => parseText(String(value)) !== null,
+  });
+}
 
 function parsePercent(text: string): number | null {
   const percent = parseDecimal(text, 3);

@@ -13,6 +13,7 @@ export type ValidationKey =
   | 'amountTooLarge'
   | 'percent'
   | 'quantity'
+  | 'count'
   | 'passwordMismatch';
 
 /**

@@ -1,13 +1,21 @@
 import { array, number, object, string, type AnyObjectSchema, type InferType } from 'yup';
 
 import { LIMITS } from '../limits';
-import { PAYMENT_METHODS, SKIP_REASONS, type Operation, type OperationType } from '../types';
+import {
+  PAYMENT_METHODS,
+  RETURN_CONDITIONS,
+  SKIP_REASONS,
+  type Operation,
+  type OperationType,
+} from '../types';
 import {
   amountSchema,
   businessDateSchema,
+  countSchema,
   createChoiceSchema,
   createRequiredTextSchema,
   idSchema,
+  nameSchema,
   optionalCodeSchema,
   optionalNoteSchema,
   percentSchema,
@@ -35,6 +43,15 @@ export const skipInputSchema = object({
 });
 export const voidInputSchema = object({ reason: reasonSchema });
 
+export const moneyCountSchema = object({
+  countedCash: amountSchema,
+  countedCheques: amountSchema,
+  note: optionalNoteSchema,
+});
+export const expenseSchema = object({ description: nameSchema, amount: positiveAmountSchema });
+
+const signedAmountSchema = number().required().integer();
+
 /** Text copied from a server document was validated when that document was saved. */
 const copiedNameSchema = string().defined().max(LIMITS.nameLength);
 
@@ -45,7 +62,7 @@ const customerDocumentFields = {
   customerName: copiedNameSchema,
   customerAddress: string().defined().max(LIMITS.textLength),
   customerTaxNumber: string().defined().max(LIMITS.codeLength).nullable(),
-  balanceAfter: number().required().integer(),
+  balanceAfter: signedAmountSchema,
   tourId: idSchema.nullable(),
   visitId: idSchema.nullable(),
 };
@@ -58,6 +75,8 @@ const invoiceLineSchema = object({
   unitPrice: amountSchema,
   lineTotal: amountSchema,
 });
+
+const epochSchema = number().required().integer().min(0).max(MAX_EPOCH_MS);
 
 const invoiceContentSchema = object({
   ...customerDocumentFields,
@@ -80,6 +99,43 @@ const paymentContentSchema = paymentInputSchema.shape({
   invoiceId: idSchema.nullable(),
 });
 
+const creditNoteLineSchema = invoiceLineSchema.shape({
+  lineIndex: number().required().integer().min(0),
+  condition: createChoiceSchema(RETURN_CONDITIONS),
+});
+
+const creditNoteContentSchema = invoiceContentSchema.shape({
+  invoiceId: idSchema,
+  invoiceNumber: customerDocumentFields.number,
+  reason: reasonSchema,
+  lines: array(requireExactFields(creditNoteLineSchema))
+    .required()
+    .min(1)
+    .max(LIMITS.invoiceLineCount),
+});
+
+const stockCountSchema = invoiceLineSchema
+  .pick(['productId', 'productName', 'unit'])
+  .shape({ expectedQty: number().required(), countedQty: countSchema });
+
+const settlementContentSchema = moneyCountSchema.shape({
+  id: uuidSchema,
+  number: customerDocumentFields.number,
+  countedAt: epochSchema,
+  expectedAmounts: requireExactFields(
+    object({ cash: signedAmountSchema, cheque: signedAmountSchema, transfer: signedAmountSchema }),
+  ),
+  expenses: array(requireExactFields(expenseSchema)).required().max(LIMITS.expenseCount),
+  stockCounts: array(requireExactFields(stockCountSchema))
+    .required()
+    .max(LIMITS.stockLineCount)
+    .test({
+      name: 'distinctProducts',
+      skipAbsent: true,
+      test: (counts) => new Set(counts.map((count) => count?.productId)).size === counts.length,
+    }),
+});
+
 const OPERATION_SCHEMAS: Record<OperationType, AnyObjectSchema> = {
   issueInvoice: createOperationSchema(
     object({
@@ -96,6 +152,12 @@ const OPERATION_SCHEMAS: Record<OperationType, AnyObjectSchema> = {
   ),
   recordPayment: createOperationSchema(
     object({ payment: requireExactFields(paymentContentSchema) }),
+  ),
+  issueCreditNote: createOperationSchema(
+    object({ creditNote: requireExactFields(creditNoteContentSchema) }),
+  ),
+  submitSettlement: createOperationSchema(
+    object({ settlement: requireExactFields(settlementContentSchema) }),
   ),
   startTour: createOperationSchema(object({ tourId: idSchema })),
   skipVisit: createOperationSchema(skipInputSchema.shape({ tourId: idSchema, visitId: idSchema })),
@@ -119,7 +181,7 @@ function createOperationSchema(payloadSchema: AnyObjectSchema): AnyObjectSchema 
   return object({
     id: uuidSchema,
     businessDate: businessDateSchema,
-    createdAt: number().required().integer().min(0).max(MAX_EPOCH_MS),
+    createdAt: epochSchema,
     payload: requireExactFields(payloadSchema),
   });
 }

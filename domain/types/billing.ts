@@ -41,12 +41,15 @@ export interface CustomerDocumentContent extends VisitReference {
   balanceAfter: MinorUnits;
 }
 
-/** The part of an invoice that is fixed on the handheld when it is issued. */
-export interface InvoiceContent extends CustomerDocumentContent, InvoiceTotals {
+export interface InvoiceRates {
   posClassId: string;
   posClassName: string;
   discountPct: number;
   taxRate: number;
+}
+
+/** The part of an invoice that is fixed on the handheld when it is issued. */
+export interface InvoiceContent extends CustomerDocumentContent, InvoiceRates, InvoiceTotals {
   lines: InvoiceLine[];
 }
 
@@ -56,8 +59,8 @@ export type SyncState = 'pending' | 'synced' | 'error';
 /** The fields that a record takes from the operation that created it. */
 export interface DelegateRecord extends CompanyDocument {
   delegateId: string;
-  /** The id of the Device document. */
-  deviceId: string;
+  /** The id of the Device document; `null` when a decision in the office posted the record. */
+  deviceId: string | null;
   operationId: string;
   businessDate: BusinessDate;
   syncState: SyncState;
@@ -67,6 +70,12 @@ export interface Invoice extends InvoiceContent, DelegateRecord {
   status: 'issued' | 'void';
   issuedAt: EpochMs;
   paidAtIssue: MinorUnits;
+  /** The posted payments that name this invoice, less their reversals. Queued ones are not in it. */
+  paidAmount: MinorUnits;
+  creditedAmount: MinorUnits;
+  creditNoteIds: string[];
+  /** By line index. */
+  returnedQuantities: Record<number, number>;
   /** When the server added the total to the balance; `null` if it never has. */
   postedAt: EpochMs | null;
   rejectionReason: RejectionReason | null;
@@ -93,4 +102,17 @@ export interface Payment extends PaymentContent, DelegateRecord {
   /** Set in a reversal, which is a separate record that keeps the original. */
   reversesPaymentId: string | null;
   isReversed: boolean;
+  /** In a supervisor's reversal: who made it, and why. */
+  resolution: Resolution | null;
+  /** The `index` of the delegate's settlement that includes this payment; `null` until it posts. */
+  settlementIndex: number | null;
+}
+
+/** The debt that a customer had before Vanledger. `id` is the customer's id. */
+export interface OpeningBalance extends CompanyDocument {
+  /** Negative when the customer was in credit. */
+  amount: MinorUnits;
+  businessDate: BusinessDate;
+  userId: string;
+  createdAt: EpochMs;
 }

@@ -1,4 +1,4 @@
-import type { CompanyDocument, MinorUnits, PreviousValue } from './common';
+import type { BusinessDate, CompanyDocument, MinorUnits, PreviousValue } from './common';
 
 export interface Product extends CompanyDocument {
   sku: string;
@@ -34,6 +34,8 @@ export interface Customer extends CompanyDocument {
   balance: MinorUnits;
   /** By installation id: `balance` includes that installation's operations up to this sequence. */
   postedSequences: Record<string, number>;
+  /** By date: recent charges, less the payments and credit notes that name them. For aging. */
+  recentCharges: Record<BusinessDate, MinorUnits>;
   hasFinancialRecords: boolean;
   archived: boolean;
   /** A tombstone. It is set together with `archived`, and cleared by a late financial record. */

@@ -1,11 +1,13 @@
-import type { Invoice, Payment } from './billing';
+import type { Invoice, OpeningBalance, Payment } from './billing';
 import type { Customer, PosClass, Product } from './catalogue';
 import type { CompanyDocument, EpochMs } from './common';
 import type { OperationEnvelope } from './operations';
 import type { Company, Device, Installation, User } from './organization';
+import type { CreditNote } from './returns';
 import type { Rejection, ReviewFlag } from './review';
 import type { SummaryDocument } from './summaries';
 import type { Route, Tour } from './tours';
+import type { Settlement, StockMovement, Van } from './vans';
 
 /** Permits the Auth account with uid `id` to create one company. */
 export interface SetupGrant {
@@ -34,6 +36,11 @@ export interface Collections {
   operations: OperationEnvelope;
   invoices: Invoice;
   payments: Payment;
+  creditNotes: CreditNote;
+  openingBalances: OpeningBalance;
+  vans: Van;
+  stockMovements: StockMovement;
+  settlements: Settlement;
   rejections: Rejection;
   reviewFlags: ReviewFlag;
   dailySummaries: SummaryDocument;

@@ -4,6 +4,8 @@ export * from './collections';
 export * from './common';
 export * from './operations';
 export * from './organization';
+export * from './returns';
 export * from './review';
 export * from './summaries';
 export * from './tours';
+export * from './vans';

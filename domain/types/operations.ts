@@ -1,6 +1,8 @@
 import type { InvoiceContent, PaymentContent } from './billing';
 import type { BusinessDate, CompanyDocument, EpochMs } from './common';
+import type { CreditNoteContent } from './returns';
 import type { SkipReason } from './tours';
+import type { SettlementContent } from './vans';
 
 export interface OperationPayloads {
   /** `cashPaymentId` is set for a sale that is paid in full, in cash, when it is issued. */
@@ -8,6 +10,8 @@ export interface OperationPayloads {
   retryInvoice: { invoiceId: string };
   voidInvoice: { invoiceId: string; reason: string; refundedPaymentIds: string[] };
   recordPayment: { payment: PaymentContent };
+  issueCreditNote: { creditNote: CreditNoteContent };
+  submitSettlement: { settlement: SettlementContent };
   startTour: { tourId: string };
   skipVisit: { tourId: string; visitId: string; reason: SkipReason; note: string | null };
   endTour: { tourId: string };

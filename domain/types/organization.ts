@@ -13,6 +13,7 @@ export interface Company {
   taxNumber: string | null;
   invoiceFooter: string | null;
   creditPolicy: CreditPolicy;
+  tracksVanStock: boolean;
   createdAt: EpochMs;
   /** Recent values of `taxRate`. */
   previousValues: PreviousValue<number>[];

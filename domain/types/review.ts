@@ -10,6 +10,9 @@ export type RejectionCode =
   | 'posClassMismatch'
   | 'taxRateMismatch'
   | 'voidNotSameDay'
+  | 'invoiceHasReturns'
+  | 'invoiceVoid'
+  | 'returnExceedsSale'
   | 'tourNotInProgress';
 
 export interface RejectionReason {
@@ -19,7 +22,7 @@ export interface RejectionReason {
 }
 
 export interface Resolution {
-  decision: 'accepted' | 'dismissed' | 'acknowledged';
+  decision: 'accepted' | 'dismissed' | 'acknowledged' | 'approved' | 'reversed';
   userId: string;
   userName: string;
   note: string | null;
@@ -49,7 +52,7 @@ export interface ReviewItem extends CompanyDocument, ReviewSubject {
 
 /** An operation that the server did not apply. */
 export interface Rejection extends ReviewItem {
-  kind: 'invoice' | 'void' | 'payment' | 'tour' | 'unreadable';
+  kind: 'invoice' | 'void' | 'payment' | 'creditNote' | 'settlement' | 'tour' | 'unreadable';
   reason: RejectionReason;
 }
 

@@ -1,5 +1,6 @@
 export * from './catalogue';
 export * from './organization';
+export { reversePayment } from './payments/reversePayment';
 export * from './planning';
 export { postOperations } from './posting/postOperations';
 export * from './reports';
@@ -8,3 +9,5 @@ export { resolveRejection } from './review/resolveRejection';
 export { getAccount } from './session/getAccount';
 export { getSyncContext } from './session/getSyncContext';
 export { startDeviceSession } from './session/startDeviceSession';
+export { approveSettlement } from './vans/approveSettlement';
+export { transferStock } from './vans/transferStock';

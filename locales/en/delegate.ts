@@ -153,6 +153,7 @@ export const delegateTexts = {
     operations: {
       retryInvoice: 'Invoice sent again',
       voidInvoice: 'Invoice voided',
+      submitSettlement: 'Settlement submitted',
       startTour: 'Tour started',
       skipVisit: 'Stop skipped',
       endTour: 'Tour ended',

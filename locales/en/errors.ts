@@ -25,6 +25,12 @@ export const coreErrors: Record<CoreErrorCode, string> = {
   customerUnavailable: 'This customer is not available on this device. Sync and try again.',
   creditBlocked: 'This sale is over the credit limit. It can only be paid in cash.',
   invoiceNotVoidable: 'An invoice can be voided only on the day it was issued.',
+  invoiceHasReturns: 'An invoice with a credit note cannot be voided.',
+  returnExceedsSale: 'This is more than is left to return on the invoice.',
+  vanStockDisabled: 'Van stock is turned off in the company settings.',
+  transferAlreadySaved:
+    'This was already saved before your last changes. Go back and check the van’s stock.',
+  clockWrong: 'This device’s date is wrong. Correct it and try again.',
   invalidTourState: 'This tour has changed, so this is no longer possible.',
 };
 
@@ -43,5 +49,6 @@ export const validation: Record<ValidationKey, string> = {
   amountTooLarge: 'The amount cannot be more than {{maxAmount}}',
   percent: 'Enter a percentage from 0 to 100, with at most 3 decimals',
   quantity: 'Enter more than 0 and up to {{maxQuantity}}, with at most 3 decimals',
+  count: 'Enter 0 to {{maxQuantity}}, with at most 3 decimals',
   passwordMismatch: 'The passwords do not match',
 };

@@ -10,6 +10,9 @@ const rejectionReasons: Record<RejectionCode, string> = {
   posClassMismatch: 'The customer is in a different POS class',
   taxRateMismatch: 'The tax rate does not match the company’s',
   voidNotSameDay: 'It was not voided on the day of issue',
+  invoiceHasReturns: 'The invoice has a credit note',
+  invoiceVoid: 'The invoice had already been voided',
+  returnExceedsSale: 'More was returned than was sold',
   tourNotInProgress: 'The tour was not in progress',
 };
 
@@ -42,6 +45,8 @@ export const recordTexts = {
     invoice: 'Invoice',
     void: 'Void',
     payment: 'Payment',
+    creditNote: 'Credit note',
+    settlement: 'Settlement',
     tour: 'Tour update',
     unreadable: 'Unreadable record',
   },

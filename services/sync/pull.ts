@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 
 import type { SyncContext } from '@/domain/api/session';
 import { MINUTE_MS } from '@/domain/dates';
@@ -13,6 +13,8 @@ import type {
 import {
   CATALOGUE_COLLECTIONS,
   DELEGATE_COLLECTIONS,
+  RECORD_COLLECTIONS,
+  REPLICA_COLLECTIONS,
   type ReplicaChanges,
   type ReplicaCollectionName,
   type ReplicaDocuments,
@@ -53,9 +55,13 @@ export async function pullChanges(
   }
 
   reportPage(0);
-  // Records are read before balances, so a balance always includes the records that are shown.
-  if (user.role === 'delegate') await processConcurrently(DELEGATE_COLLECTIONS, pullCollection);
-  await processConcurrently(CATALOGUE_COLLECTIONS, pullCollection);
+  if (user.role === 'delegate') {
+    // Records are read before totals, so a total always includes the records that are shown.
+    await processConcurrently(RECORD_COLLECTIONS, pullCollection);
+    await processConcurrently(difference(REPLICA_COLLECTIONS, RECORD_COLLECTIONS), pullCollection);
+  } else {
+    await processConcurrently(CATALOGUE_COLLECTIONS, pullCollection);
+  }
   return changes;
 }
 

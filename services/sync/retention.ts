@@ -14,6 +14,11 @@ interface RetentionPolicy<Document> {
   isRetained(document: Document, historyStart: EpochMs): boolean;
 }
 
+const RECENT_HISTORY: RetentionPolicy<{ updatedAt: EpochMs }> = {
+  firstPullDays: HISTORY_DAYS,
+  isRetained: (document, historyStart) => document.updatedAt >= historyStart,
+};
+
 /** Which documents a device keeps. */
 export const RETENTION_POLICIES: {
   [Name in ReplicaCollectionName]: RetentionPolicy<StoredDocument<Name>>;
@@ -26,10 +31,10 @@ export const RETENTION_POLICIES: {
     isRetained: (invoice, historyStart) =>
       invoice.updatedAt >= historyStart || isInvoiceRejected(invoice),
   },
-  payments: {
-    firstPullDays: HISTORY_DAYS,
-    isRetained: (payment, historyStart) => payment.updatedAt >= historyStart,
-  },
+  payments: RECENT_HISTORY,
+  creditNotes: RECENT_HISTORY,
+  settlements: RECENT_HISTORY,
+  vans: { firstPullDays: null, isRetained: () => true },
   rejections: {
     firstPullDays: null,
     isRetained: (rejection, historyStart) =>

@@ -3,13 +3,21 @@ import type { StoredDocument } from '@/lib/backend/types';
 /** Replicated for every role. */
 export const CATALOGUE_COLLECTIONS = ['posClasses', 'products', 'customers'] as const;
 
+/** The delegate's financial records. Customers and vans hold the totals of these. */
+export const RECORD_COLLECTIONS = [
+  'invoices',
+  'payments',
+  'creditNotes',
+  'settlements',
+  'rejections',
+] as const;
+
 /** Replicated for a delegate, and limited to their own documents. */
-export const DELEGATE_COLLECTIONS = ['invoices', 'payments', 'tours', 'rejections'] as const;
+export const DELEGATE_COLLECTIONS = [...RECORD_COLLECTIONS, 'tours', 'vans'] as const;
 
 export const REPLICA_COLLECTIONS = [...DELEGATE_COLLECTIONS, ...CATALOGUE_COLLECTIONS] as const;
 
 export type ReplicaCollectionName = (typeof REPLICA_COLLECTIONS)[number];
-export type DelegateCollectionName = (typeof DELEGATE_COLLECTIONS)[number];
 export type ReplicaDocument = StoredDocument<ReplicaCollectionName>;
 
 /** The documents of each collection, by id. */

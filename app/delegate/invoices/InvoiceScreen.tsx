@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { InvoiceDetails } from '@/components/records/InvoiceDetails';
 import { Button, ButtonRow, EmptyState, HeaderAction, Screen, StackHeader } from '@/components/ui';
-import { canVoidInvoice, getCountedTotal, isInvoiceRejected } from '@/domain/invoices';
+import { canVoidInvoice, getOpenAmount, isInvoiceRejected } from '@/domain/invoices';
 import { findInvoicePayments } from '@/domain/payments';
 import { useProjection } from '@/hooks/delegateRecords';
 import { useReplica } from '@/hooks/replica';
@@ -53,7 +53,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
     );
   }
 
-  const unpaidAmount = getCountedTotal(invoice) - paidAmount;
+  const unpaidAmount = getOpenAmount({ ...invoice, paidAmount });
   const canCollect = unpaidAmount > 0 && hasCustomer;
   const footer = (canCollect || isNew || isInvoiceRejected(invoice)) && (
     <ButtonRow>

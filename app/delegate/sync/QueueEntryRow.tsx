@@ -13,6 +13,7 @@ import { getPaymentTitle } from '@/lib/recordText';
 const UPDATE_ICONS = {
   retryInvoice: 'rotate-cw',
   voidInvoice: 'slash',
+  submitSettlement: 'clipboard',
   startTour: 'play',
   skipVisit: 'skip-forward',
   endTour: 'flag',
@@ -58,6 +59,17 @@ export function QueueEntryRow({ operation }: { operation: Operation | null }): R
       />
     );
   }
+  if (operation.type === 'issueCreditNote') {
+    const { number, customerName, total } = operation.payload.creditNote;
+    return (
+      <ListRow
+        leading={<IconCircle icon="rotate-ccw" tone="warning" />}
+        title={number}
+        subtitle={joinDetails(customerName, time)}
+        value={formatAmount(-total)}
+      />
+    );
+  }
   return <UpdateRow operation={operation} />;
 }
 
@@ -77,6 +89,7 @@ function getSubjectName(
   { payload }: UpdateOperation,
 ): string | undefined {
   if ('invoiceId' in payload) return invoices.get(payload.invoiceId)?.number;
+  if ('settlement' in payload) return payload.settlement.number;
   const tour = tours.get(payload.tourId);
   return tour && 'visitId' in payload
     ? findVisit(tour, payload.visitId)?.customerName

@@ -1,21 +1,22 @@
-import { getMonthPeriod } from '@/domain/dates';
-import { listEffects, sumBalanceChanges, updateTourSales } from '@/domain/posting/effects';
-import { LEDGER_COLLECTIONS, type Ledger } from '@/domain/posting/ledger';
-import type { Installation } from '@/domain/types';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { getMonthPeriod } from '@/domain/dates';
+import { listBalanceChanges, listEffects, updateTourSales } from '@/domain/posting/effects';
+import { LEDGER_COLLECTIONS, type Ledger } from '@/domain/posting/ledger';
+
+import { saveDocument } from '../common/documents';
+import { writeBalanceChange, type QueuePosition } from './customerBalances';
 import { loadUpdatedSummaries } from './summaryDocuments';
-import { getCollection, saveDocument } from '../common/documents';
 
 /**
  * Writes the ledger's changed documents with the balances and summaries that follow from them.
  * It reads before it writes, so the caller must not have written to `transaction` yet.
- * `installation` is `null` when the changes come from the office instead of a handheld's queue.
+ * `position` is `null` when the changes come from the office instead of a handheld's queue.
  */
 export async function commitLedger(
   transaction: Transaction,
   ledger: Ledger,
-  installation: Pick<Installation, 'id' | 'postedSequence'> | null,
+  position: QueuePosition | null,
 ): Promise<void> {
   const effects = listEffects(ledger);
   updateTourSales(ledger, effects);
@@ -29,14 +30,12 @@ export async function commitLedger(
   for (const name of LEDGER_COLLECTIONS) {
     for (const { after } of ledger[name].listChanges()) saveDocument(transaction, name, after);
   }
-  // An increment needs no read, so the transaction holds no lock on a shared customer.
-  for (const [customerId, balanceChange] of sumBalanceChanges(ledger, effects)) {
-    transaction.update(getCollection('customers').doc(customerId), {
-      balance: FieldValue.increment(balanceChange),
-      ...(installation && { [`postedSequences.${installation.id}`]: installation.postedSequence }),
-      hasFinancialRecords: true,
-      deleted: false,
-      updatedAt: FieldValue.serverTimestamp(),
-    });
-  }
+  for (const change of listBalanceChanges(ledger, effects))
+    writeBalanceChange(transaction, change, position);
+
+  const postedSequences = {
+    ...ledger.van.postedSequences,
+    ...(position && { [position.id]: position.postedSequence }),
+  };
+  saveDocument(transaction, 'vans', { ...ledger.van, postedSequences });
 }

@@ -10,9 +10,7 @@ import { createResolution } from './createResolution';
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
 import { loadCompanyDocument, loadDocument } from '../common/documents';
-import { createCatalogueCache } from '../posting/catalogueCache';
-import { commitLedger } from '../posting/commitLedger';
-import { loadLedger } from '../posting/loadLedger';
+import { postOfficeChange } from '../posting/postOfficeChange';
 
 export const resolveRejection = defineCallable<'resolveRejection'>({
   roles: OFFICE_ROLES,
@@ -44,20 +42,11 @@ async function postResolution(
   rejection: Rejection,
   resolution: Resolution,
 ): Promise<void> {
-  const [company, envelope] = await Promise.all([
-    loadDocument(firestore, 'companies', rejection.companyId),
-    loadDocument(firestore, 'operations', rejection.operationId),
-  ]);
-  const author = await loadDocument(firestore, 'installations', envelope.installationId);
-  const operation = parseEnvelope(envelope);
-  const references = operation ? [getOperationReferences(operation)] : [];
-
-  const ledger = await loadLedger(
-    transaction,
-    createCatalogueCache(company),
-    { author, latestBusinessDate: null },
-    references,
+  const operation = parseEnvelope(
+    await loadDocument(firestore, 'operations', rejection.operationId),
   );
-  applyResolution(ledger, rejection, operation, resolution);
-  await commitLedger(transaction, ledger, null);
+  const references = operation ? getOperationReferences(operation) : {};
+  await postOfficeChange(transaction, rejection, references, (ledger) =>
+    applyResolution(ledger, rejection, operation, resolution),
+  );
 }

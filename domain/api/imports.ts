@@ -1,0 +1,2 @@
+export type ImportErrorCode = never;
+export type ImportCallables = object;
