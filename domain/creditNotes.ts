@@ -1,5 +1,5 @@
-import { calculateInvoiceTotals } from './invoiceTotals';
 import { isInvoiceCounted } from './invoices';
+import { calculateInvoiceTotals } from './invoiceTotals';
 import { addQuantities, calculateLineTotal } from './money';
 import type { RecordOrigin } from './records';
 import type {

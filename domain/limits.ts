@@ -22,5 +22,7 @@ export const LIMITS = {
   deviceLabelLength: 12,
   importByteCount: 10_000_000,
   importRowCount: 50_000,
+  /** A phone holds the whole file in memory while it writes it. */
+  exportRowCount: 100_000,
   reportRangeDays: 366,
 } as const;

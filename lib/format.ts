@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 
 import { addDaysToDate, parseBusinessDate, toBusinessDate } from '@/domain/dates';
 import { toDecimalString } from '@/domain/money';
@@ -42,9 +43,9 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${format(parseBusinessDate(startDate), isSameYear ? 'd MMM' : 'd MMM yyyy')} – ${formatDate(endDate)}`;
 }
 
-/** Returns, for example, `9 Jan, 09:24`. */
+/** Returns, for example, `9 Jan, 09:24`, with the year unless it is the current one. */
 export function formatDateTime(time: EpochMs): string {
-  return format(time, 'd MMM, HH:mm');
+  return format(time, isThisYear(time) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
 }
 
 /** Returns, for example, `today, 09:24`, for use inside a sentence. */

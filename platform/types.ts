@@ -18,6 +18,12 @@ export interface CsvFile {
   content: string;
 }
 
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
 /** Reports `error` for diagnosis. It must never throw, and `context` must hold no customer data. */
 export type ErrorReporter = (error: unknown, context: string) => void;
 
@@ -30,4 +36,6 @@ export interface PlatformAdapters {
   printDocument(document: HtmlDocument): Promise<void>;
   sharePdf(document: HtmlDocument): Promise<void>;
   shareCsv(file: CsvFile): Promise<void>;
+  /** Resolves to `null` when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
 }

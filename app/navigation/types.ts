@@ -5,11 +5,13 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components/ui';
 import type { common } from '@/locales/en/common';
 
+import type { DelegateAccountParams, OfficeAccountParams } from './accountScreens';
 import type { CatalogueParams } from './catalogueScreens';
 import type { DelegateParams } from './delegateScreens';
 import type { OrganizationParams } from './organizationScreens';
 import type { PlanningParams } from './planningScreens';
 import type { ReportParams } from './reportScreens';
+import type { DelegateVanParams, OfficeVanParams } from './vanScreens';
 
 export type TabName = keyof typeof common.tabs;
 export type TabParams = Record<TabName, undefined>;
@@ -25,7 +27,11 @@ export type StackParams = CommonParams &
   DelegateParams &
   OrganizationParams &
   PlanningParams &
-  ReportParams;
+  ReportParams &
+  DelegateAccountParams &
+  OfficeAccountParams &
+  DelegateVanParams &
+  OfficeVanParams;
 export type ScreenName = keyof StackParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge, IconCircle, ListRow, type IconName } from '@/components/ui';
 import type { Invoice, Payment, SyncState } from '@/domain/types';
-import { formatAmount, formatDateTime, joinDetails } from '@/lib/format';
+import { formatAmount, formatDateTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { getPaymentTitle } from '@/lib/recordText';
 import type { Tone } from '@/theme';
@@ -63,11 +63,12 @@ export function PaymentRow({
   onPress,
 }: RecordRowProps & { payment: Payment }): ReactElement {
   const appearance = getPaymentAppearance(payment);
+  const time = formatDateTime(payment.at);
   return (
     <ListRow
       leading={<IconCircle {...appearance} />}
       title={getPaymentTitle(payment)}
-      subtitle={joinDetails(showsCustomer && payment.customerName, formatDateTime(payment.at))}
+      subtitle={showsCustomer ? `${payment.customerName}\n${time}` : time}
       value={formatAmount(-payment.amount)}
       valueColor={appearance.tone}
       trailing={renderUnsyncedBadge(payment.syncState)}

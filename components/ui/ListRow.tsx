@@ -13,7 +13,7 @@ export interface RowContentProps {
   subtitleColor?: ColorName;
   /** Usually an `IconCircle`. */
   leading?: ReactNode;
-  /** A formatted amount. It is never truncated; the title wraps instead. */
+  /** A formatted amount. It is never truncated. */
   value?: string;
   valueColor?: ColorName;
   /** A badge or a control, below `value` if there is one. */
@@ -33,26 +33,29 @@ export function RowContent({
   return (
     <View style={styles.content}>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={3}>
-            {subtitle}
+      <View style={[styles.body, value ? styles.wrappingBody : null]}>
+        {' '}
+        <View style={[styles.texts, value ? styles.textsBesideValue : null]}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {value || trailing ? (
-        <View style={styles.trailing}>
-          {value ? (
-            <Text variant="rowTitle" color={valueColor}>
-              {value}
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor} numberOfLines={3}>
+              {subtitle}
             </Text>
           ) : null}
-          {trailing}
         </View>
-      ) : null}
+        {value || trailing ? (
+          <View style={styles.trailing}>
+            {value ? (
+              <Text variant="rowTitle" color={valueColor}>
+                {value}
+              </Text>
+            ) : null}
+            {trailing}
+          </View>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -74,6 +77,10 @@ export function ListRow({
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, minHeight: 64, justifyContent: 'center' },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  // A long amount moves below the title instead of squeezing it.
+  wrappingBody: { flexWrap: 'wrap' },
   texts: { flex: 1 },
-  trailing: { alignItems: 'flex-end', gap: spacing.xs },
+  textsBesideValue: { minWidth: '56%' },
+  trailing: { marginStart: 'auto', alignItems: 'flex-end', gap: spacing.xs },
 });

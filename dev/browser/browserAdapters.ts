@@ -1,4 +1,11 @@
-import type { CsvFile, HtmlDocument, LocationResult, PlatformAdapters } from '@/platform/types';
+import type {
+  CsvFile,
+  HtmlDocument,
+  LocationResult,
+  PickedFile,
+  PlatformAdapters,
+} from '@/platform/types';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { reportToConsole } from '../reportToConsole';
 import { readHardwareId } from './simulatedDevice';
@@ -11,7 +18,18 @@ export const browserAdapters: PlatformAdapters = {
   printDocument,
   sharePdf: ({ fileName, html }: HtmlDocument) => downloadFile(`${fileName}.html`, html),
   shareCsv: ({ fileName, content }: CsvFile) => downloadFile(`${fileName}.csv`, content),
+  pickFile,
 };
+
+async function pickFile(): Promise<PickedFile | null> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  if (!file) return null;
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
 
 function getCurrentLocation(): Promise<LocationResult> {
   return new Promise((resolve) => {

@@ -1,10 +1,11 @@
 import { sumBy } from 'es-toolkit';
 
-import { calculateOutstanding } from '../summaries';
+import { calculateNetSales, calculateOutstanding } from '../summaries';
 import type { Customer, MinorUnits, SummaryTotals } from '../types';
 
 /** The stored totals, and the figures that derive from them. */
 export interface Figures extends SummaryTotals {
+  netSales: number;
   outstanding: number;
 }
 
@@ -21,6 +22,10 @@ export const FIGURE_TYPES: Record<FigureName, 'amount' | 'count'> = {
   discount: 'amount',
   tax: 'amount',
   sales: 'amount',
+  creditNoteCount: 'count',
+  returns: 'amount',
+  returnedTax: 'amount',
+  netSales: 'amount',
   collected: 'amount',
   outstanding: 'amount',
   voidCount: 'count',
@@ -30,7 +35,11 @@ export const FIGURE_TYPES: Record<FigureName, 'amount' | 'count'> = {
 export const FIGURE_NAMES = Object.keys(FIGURE_TYPES) as FigureName[];
 
 export function calculateFigures(totals: SummaryTotals): Figures {
-  return { ...totals, outstanding: calculateOutstanding(totals) };
+  return {
+    ...totals,
+    netSales: calculateNetSales(totals),
+    outstanding: calculateOutstanding(totals),
+  };
 }
 
 /** A balance in one customer's favour does not reduce what the other customers owe. */

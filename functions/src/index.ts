@@ -1,4 +1,5 @@
 export * from './catalogue';
+export * from './imports';
 export * from './organization';
 export { reversePayment } from './payments/reversePayment';
 export * from './planning';
@@ -9,5 +10,6 @@ export { resolveRejection } from './review/resolveRejection';
 export { getAccount } from './session/getAccount';
 export { getSyncContext } from './session/getSyncContext';
 export { startDeviceSession } from './session/startDeviceSession';
+export * from './statements';
 export { approveSettlement } from './vans/approveSettlement';
 export { transferStock } from './vans/transferStock';

@@ -1,13 +1,17 @@
 import { account } from './account';
+import { accountTexts } from './accounts';
 import { catalogueErrors, catalogueTexts } from './catalogue';
 import { common } from './common';
 import { delegateTexts } from './delegate';
 import { coreErrors, validation } from './errors';
+import { hardwareTexts } from './hardware';
+import { importErrors, importTexts } from './imports';
 import { organizationErrors, organizationTexts } from './organization';
 import { planningErrors, planningTexts } from './planning';
 import { recordTexts } from './records';
 import { reportErrors, reportTexts } from './reports';
 import { signIn } from './signIn';
+import { vanTexts } from './vans';
 
 export const en = {
   common,
@@ -18,6 +22,7 @@ export const en = {
     ...organizationErrors,
     ...planningErrors,
     ...reportErrors,
+    ...importErrors,
   },
   signIn,
   account,
@@ -27,4 +32,8 @@ export const en = {
   ...organizationTexts,
   ...planningTexts,
   ...reportTexts,
+  ...accountTexts,
+  ...vanTexts,
+  ...importTexts,
+  ...hardwareTexts,
 };

@@ -27,6 +27,8 @@ export interface PrintableDocument {
   /** Marks a document that no longer applies, such as a void invoice. */
   stamp: string | null;
   seller: Party;
+  /** What the buyer is called on this document, such as "Customer". */
+  buyerLabel: string;
   buyer: Party;
   lines: PrintableLine[];
   figures: PrintableFigure[];
@@ -35,12 +37,17 @@ export interface PrintableDocument {
 
 export function describeParties(
   company: Company,
-  content: CustomerDocumentContent,
-): Pick<PrintableDocument, 'seller' | 'buyer'> {
+  content: Pick<CustomerDocumentContent, 'customerName' | 'customerAddress' | 'customerTaxNumber'>,
+): Pick<PrintableDocument, 'seller' | 'buyerLabel' | 'buyer'> {
   return {
-    seller: createParty(company.name, [company.address, company.phone], company.taxNumber),
+    seller: describeSeller(company),
+    buyerLabel: t('documents.customer'),
     buyer: createParty(content.customerName, [content.customerAddress], content.customerTaxNumber),
   };
+}
+
+export function describeSeller(company: Company): Party {
+  return createParty(company.name, [company.address, company.phone], company.taxNumber);
 }
 
 function createParty(

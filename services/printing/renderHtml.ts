@@ -25,7 +25,7 @@ export function renderHtmlDocument(document: PrintableDocument): HtmlDocument {
           </div>
         </header>
         <section class="buyer">
-          <p class="muted">${t('documents.customer')}</p>
+          <p class="muted">${document.buyerLabel}</p>
           ${renderParty(document.buyer)}
         </section>
         ${document.lines.length > 0 ? renderLines(document.lines) : null}

@@ -14,6 +14,7 @@ export async function renderApp(client: HeadlessClient, adapters = {}) {
     printDocument: jest.fn(),
     sharePdf: jest.fn(),
     shareCsv: jest.fn(),
+    pickFile: jest.fn(),
     ...adapters,
   };
   render(

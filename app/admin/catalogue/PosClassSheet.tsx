@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { DecimalField, TextField } from '@/components/form';
-import { SaveActions } from '@/components/form/SaveActions';
+import { DecimalField, TextField, SaveActions } from '@/components/form';
 import { Button, Notice, Sheet, showToast } from '@/components/ui';
 import { posClassFieldsSchema } from '@/domain/schemas/catalogue';
 import type { PosClass } from '@/domain/types';

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { DecimalField, DiscardGuard, SwitchField, TextField } from '@/components/form';
-import { SaveActions } from '@/components/form/SaveActions';
+import { DecimalField, DiscardGuard, SwitchField, TextField, SaveActions } from '@/components/form';
 import { Screen, showToast, StackHeader } from '@/components/ui';
 import { toDecimalString } from '@/domain/money';
 import { productFieldsSchema } from '@/domain/schemas/catalogue';

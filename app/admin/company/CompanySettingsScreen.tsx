@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { SaveFormScreen } from '@/app/common/SaveFormScreen';
 import type { ScreenProps } from '@/app/navigation/types';
-import { TextField } from '@/components/form';
+import { SaveFormScreen, TextField } from '@/components/form';
 import { SectionHeader, showToast } from '@/components/ui';
 import { companySettingsSchema } from '@/domain/schemas/organization';
 import { useMutatingCall } from '@/hooks/callables';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SaveFormScreen } from '@/app/common/SaveFormScreen';
 import type { ScreenProps } from '@/app/navigation/types';
-import { RadioField } from '@/components/form';
+import { SaveFormScreen, RadioField } from '@/components/form';
 import { Notice, SectionHeader, showToast } from '@/components/ui';
 import { creditPolicySchema } from '@/domain/schemas/organization';
 import { CREDIT_POLICIES } from '@/domain/types';

@@ -1,9 +1,8 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 
-import { SaveFormScreen } from '@/app/common/SaveFormScreen';
 import type { ScreenProps } from '@/app/navigation/types';
-import { SelectField, TextField } from '@/components/form';
+import { SaveFormScreen, SelectField, TextField } from '@/components/form';
 import { Button, Notice, showToast } from '@/components/ui';
 import { suggestDeviceLabel } from '@/domain/devices';
 import { deviceSchema } from '@/domain/schemas/organization';

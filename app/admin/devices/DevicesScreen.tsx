@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { QueryGate, StaleDataNotice } from '@/components/DataStates';
+import { FilterToolbar } from '@/components/FilterToolbar';
 import { TabHeader } from '@/components/TabHeader';
 import { AddButton, ItemList, ListScreen, NoMatchState } from '@/components/ui';
 import { MINUTE_MS } from '@/domain/dates';
@@ -13,7 +14,6 @@ import { useUsersQuery } from '@/hooks/users';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/lib/i18n';
 
-import { FilterToolbar } from '../FilterToolbar';
 import { AddDeviceSheet } from './AddDeviceSheet';
 import { DeviceCard } from './DeviceCard';
 import { NoDevicesState } from './NoDevicesState';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { QueryGate, StaleDataNotice } from '@/components/DataStates';
+import { FilterToolbar } from '@/components/FilterToolbar';
 import { TabHeader } from '@/components/TabHeader';
 import { AddButton, Button, EmptyState, ItemList, ListScreen, NoMatchState } from '@/components/ui';
 import { isPerson, type Person } from '@/domain/people';
@@ -9,7 +10,6 @@ import { createSearchIndex, searchIndex } from '@/domain/search';
 import { useUsersQuery } from '@/hooks/users';
 import { t } from '@/lib/i18n';
 
-import { FilterToolbar } from '../FilterToolbar';
 import { PersonRow } from './PersonRow';
 
 const FILTERS = ['all', 'supervisors', 'delegates', 'deactivated'] as const;

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { SaveFormScreen } from '@/app/common/SaveFormScreen';
 import type { ScreenProps } from '@/app/navigation/types';
-import { EmailField, SwitchField, TextField } from '@/components/form';
+import { SaveFormScreen, EmailField, SwitchField, TextField } from '@/components/form';
 import { SectionHeader, showToast } from '@/components/ui';
 import type { PersonRequest } from '@/domain/api/organization';
 import { hasActiveRole } from '@/domain/people';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { SaveFormScreen } from '@/components/form';
 import { showToast } from '@/components/ui';
 import { passwordChangeSchema } from '@/domain/schemas/session';
 import { useWorkspace } from '@/hooks/services';
@@ -8,7 +9,6 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 import { changePassword } from '@/services/session/passwords';
 
-import { SaveFormScreen } from '../SaveFormScreen';
 import { EMPTY_PASSWORD_CHANGE, PasswordChangeFields } from './PasswordChangeFields';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {

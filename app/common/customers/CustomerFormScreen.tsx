@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { DecimalField, DiscardGuard, FormError, TextField } from '@/components/form';
-import { SaveActions } from '@/components/form/SaveActions';
+import { DecimalField, DiscardGuard, FormError, TextField, SaveActions } from '@/components/form';
 import { Screen, SectionHeader, showToast, StackHeader } from '@/components/ui';
 import { customerFieldsSchema } from '@/domain/schemas/catalogue';
 import { useMutatingCall } from '@/hooks/callables';

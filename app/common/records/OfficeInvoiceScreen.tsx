@@ -1,21 +1,16 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryGate, StaleDataNotice } from '@/components/DataStates';
 import { InvoiceDetails } from '@/components/records/InvoiceDetails';
 import { Screen, StackHeader } from '@/components/ui';
-import { useDocumentQuery, useDocumentsQuery } from '@/hooks/documents';
+import { useDocumentQuery } from '@/hooks/documents';
 import { t } from '@/lib/i18n';
 
 /** An invoice read from the server, for an admin or a supervisor. */
 export function OfficeInvoiceScreen({ route }: ScreenProps<'OfficeInvoice'>): ReactElement {
   const { invoiceId } = route.params;
   const invoiceQuery = useDocumentQuery('invoices', invoiceId);
-  const paymentsQuery = useDocumentsQuery({
-    collection: 'payments',
-    filters: [['invoiceId', '==', invoiceId]],
-  });
   const invoice = invoiceQuery.data;
   return (
     <Screen
@@ -24,12 +19,7 @@ export function OfficeInvoiceScreen({ route }: ScreenProps<'OfficeInvoice'>): Re
     >
       <StaleDataNotice query={invoiceQuery} />
       <QueryGate query={invoiceQuery}>
-        {invoice && (
-          <InvoiceDetails
-            invoice={invoice}
-            paidAmount={sumBy(paymentsQuery.data ?? [], (payment) => payment.amount)}
-          />
-        )}
+        {invoice && <InvoiceDetails invoice={invoice} paidAmount={invoice.paidAmount} />}
       </QueryGate>
     </Screen>
   );

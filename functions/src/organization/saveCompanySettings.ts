@@ -27,7 +27,7 @@ export const saveCompanySettings = defineCallable<'saveCompanySettings'>({
 });
 
 async function assertCurrencyUnlocked(transaction: Transaction, companyId: string): Promise<void> {
-  for (const name of ['invoices', 'payments'] as const) {
+  for (const name of ['invoices', 'payments', 'openingBalances'] as const) {
     const records = await runQuery(createCompanyQuery(name, companyId).limit(1), transaction);
     if (records.length > 0) {
       throw new AppError(

@@ -41,6 +41,7 @@ function createCompany(
     taxNumber: null,
     invoiceFooter: null,
     creditPolicy: 'warn',
+    tracksVanStock: false,
     createdAt: Date.now(),
     previousValues: [],
   });

@@ -1,12 +1,11 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { getMonthPeriod } from '@/domain/dates';
 import { listBalanceChanges, listEffects, updateTourSales } from '@/domain/posting/effects';
 import { LEDGER_COLLECTIONS, type Ledger } from '@/domain/posting/ledger';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { saveDocument } from '../common/documents';
 import { writeBalanceChange, type QueuePosition } from './customerBalances';
 import { loadUpdatedSummaries } from './summaryDocuments';
+import { saveDocument } from '../common/documents';
 
 /**
  * Writes the ledger's changed documents with the balances and summaries that follow from them.

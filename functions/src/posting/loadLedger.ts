@@ -1,5 +1,3 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import type { Ledger } from '@/domain/posting/ledger';
 import {
   collectIds,
@@ -11,9 +9,10 @@ import { TrackedDocuments } from '@/domain/posting/trackedDocuments';
 import type { OperationAuthor } from '@/domain/records';
 import { TRANSFER_KINDS, type StockMovement } from '@/domain/types';
 import { createVan } from '@/domain/vans';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { createCompanyQuery, findDocument, findDocuments, runQuery } from '../common/documents';
 import type { CatalogueCache } from './catalogueCache';
+import { createCompanyQuery, findDocument, findDocuments, runQuery } from '../common/documents';
 
 type LedgerContext = Pick<Ledger, 'author' | 'latestBusinessDate'>;
 

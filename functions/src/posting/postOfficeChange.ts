@@ -1,14 +1,13 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import type { Ledger } from '@/domain/posting/ledger';
 import type { DocumentReferences } from '@/domain/posting/references';
 import type { DelegateRecord } from '@/domain/types';
+import type { Transaction } from 'firebase-admin/firestore';
 
-import { firestore } from '../common/admin';
-import { loadDocument } from '../common/documents';
 import { createCatalogueCache } from './catalogueCache';
 import { commitLedger } from './commitLedger';
 import { loadLedger } from './loadLedger';
+import { firestore } from '../common/admin';
+import { loadDocument } from '../common/documents';
 
 /** Posts an office user's change to one delegate's records, through the same ledger as a sync. */
 export async function postOfficeChange(

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { DiscardGuard, FormError } from '@/components/form';
-import { Button, Screen, StackHeader } from '@/components/ui';
+import { Screen, StackHeader } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
+
+import { DiscardGuard } from './DiscardGuard';
+import { SaveActions } from './SaveActions';
 
 interface SaveFormScreenProps<Values extends FieldValues> {
   title: string;
@@ -22,20 +24,7 @@ export function SaveFormScreen<Values extends FieldValues>({
   children,
 }: SaveFormScreenProps<Values>): ReactElement {
   return (
-    <Screen
-      header={<StackHeader title={title} />}
-      footer={
-        <>
-          <FormError message={form.errorMessage} />
-          <Button
-            icon="check"
-            label={t('common.save')}
-            onPress={form.submit}
-            isLoading={form.isSubmitting}
-          />
-        </>
-      }
-    >
+    <Screen header={<StackHeader title={title} />} footer={<SaveActions form={form} />}>
       {children}
       <DiscardGuard isDirty={form.hasUnsavedInput && !isDiscardGuardDisabled} />
     </Screen>

@@ -1,0 +1,2 @@
+export const importErrors = {};
+export const importTexts = {};
