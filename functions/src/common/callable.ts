@@ -1,7 +1,3 @@
-import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
-import { FUNCTIONS_REGION } from '@/domain/api/region';
-import { AppError, type ErrorCode } from '@/domain/errors';
-import type { Role, User } from '@/domain/types';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   HttpsError,
@@ -11,6 +7,11 @@ import {
 } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
 import { ValidationError, type Schema } from 'yup';
+
+import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
+import { FUNCTIONS_REGION } from '@/domain/api/region';
+import { AppError, type ErrorCode } from '@/domain/errors';
+import type { Role, User } from '@/domain/types';
 
 import { firestore } from './admin';
 import { assertActiveUser, assertDeviceBinding } from './caller';

@@ -1,9 +1,10 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+
 import type { DeviceClaims } from '@/domain/api/session';
 import { AppError } from '@/domain/errors';
 import type { Device, User } from '@/domain/types';
-import type { DecodedIdToken } from 'firebase-admin/auth';
 
-import { firestore } from './admin';
+import { auth, firestore } from './admin';
 import { findDocument } from './documents';
 
 export function assertActiveUser(user: User | undefined, uid: string): asserts user is User {
@@ -41,5 +42,13 @@ export async function assertDeviceBinding(token: DecodedIdToken): Promise<void> 
       'sessionExpired',
       `Installation was replaced: installationId=${installationId}`,
     );
+  }
+}
+
+/** An ID token outlives a password reset by up to an hour, and must not obtain new credentials. */
+export async function assertTokenNotRevoked({ uid, iat }: DecodedIdToken): Promise<void> {
+  const { tokensValidAfterTime } = await auth.getUser(uid);
+  if (tokensValidAfterTime !== undefined && iat * 1000 < Date.parse(tokensValidAfterTime)) {
+    throw new AppError('sessionExpired', `ID token was revoked: uid=${uid}`);
   }
 }

@@ -1,5 +1,3 @@
-import { AppError } from '@/domain/errors';
-import type { CollectionName, Collections } from '@/domain/types';
 import {
   FieldValue,
   type CollectionReference,
@@ -8,6 +6,9 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
+
+import { AppError } from '@/domain/errors';
+import type { CollectionName, Collections } from '@/domain/types';
 
 import { firestore } from './admin';
 

@@ -1,7 +1,8 @@
-import type { UniqueKey } from '@/domain/types';
-import { normalizeUniqueValue } from '@/domain/uniqueValues';
 import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
+
+import type { UniqueKey } from '@/domain/types';
+import { normalizeUniqueValue } from '@/domain/uniqueValues';
 
 import { findDocument, getCollection, saveDocument } from './documents';
 

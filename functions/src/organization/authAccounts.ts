@@ -1,6 +1,7 @@
+import { FirebaseAuthError, type UserIdentifier, type UserRecord } from 'firebase-admin/auth';
+
 import { AppError } from '@/domain/errors';
 import type { User } from '@/domain/types';
-import { FirebaseAuthError, type UserIdentifier, type UserRecord } from 'firebase-admin/auth';
 
 import { auth } from '../common/admin';
 

@@ -1,6 +1,7 @@
+import { randomInt } from 'node:crypto';
+
 import { idRequestSchema } from '@/domain/schemas/fields';
 import { generateTemporaryPassword } from '@/domain/temporaryPasswords';
-import { randomInt } from 'node:crypto';
 
 import { saveAuthAccount } from './authAccounts';
 import { loadPerson, updateUserDocument } from './personDocuments';

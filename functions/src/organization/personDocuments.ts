@@ -1,8 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { PersonRequest } from '@/domain/api/organization';
 import { AppError } from '@/domain/errors';
 import { countActiveDelegates, hasActiveRole, isPerson, type Person } from '@/domain/people';
 import type { User } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/admin';
 import {

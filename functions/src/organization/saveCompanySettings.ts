@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import { recordValueChange } from '@/domain/previousValues';
 import { companySettingsSchema } from '@/domain/schemas/organization';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';

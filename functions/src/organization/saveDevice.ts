@@ -1,10 +1,11 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { DeviceRequest } from '@/domain/api/organization';
 import { isDeviceIdentityLocked } from '@/domain/devices';
 import { AppError } from '@/domain/errors';
 import { hasActiveRole } from '@/domain/people';
 import { deviceSchema } from '@/domain/schemas/organization';
 import type { Device } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';

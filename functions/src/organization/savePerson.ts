@@ -1,7 +1,8 @@
+import { createHash, randomInt } from 'node:crypto';
+
 import { hasActiveRole } from '@/domain/people';
 import { personSchema } from '@/domain/schemas/organization';
 import { generateTemporaryPassword } from '@/domain/temporaryPasswords';
-import { createHash, randomInt } from 'node:crypto';
 
 import { assertEmailAvailable, findAuthAccount, saveAuthAccount } from './authAccounts';
 import { updateUserDocument, writePerson } from './personDocuments';

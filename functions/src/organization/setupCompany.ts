@@ -1,9 +1,10 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
 import type { CompanySetupRequest } from '@/domain/api/organization';
 import { AppError } from '@/domain/errors';
 import { companySetupSchema } from '@/domain/schemas/organization';
 import type { SetupGrant } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
 
 import { firestore } from '../common/admin';
 import { defineAccountCallable, parseInput } from '../common/callable';

@@ -1,13 +1,14 @@
-import type { DeviceClaims, DeviceSessionRequest } from '@/domain/api/session';
-import { deviceSessionRequestSchema } from '@/domain/schemas/session';
-import type { Device, Installation, User } from '@/domain/types';
 import { pick } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
+import type { DeviceClaims, DeviceSessionRequest } from '@/domain/api/session';
+import { deviceSessionRequestSchema } from '@/domain/schemas/session';
+import type { Device, Installation, User } from '@/domain/types';
+
 import { auth, firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
-import { assertDeviceAssigned } from '../common/caller';
+import { assertDeviceAssigned, assertTokenNotRevoked } from '../common/caller';
 import {
   createCompanyQuery,
   loadDocument,
@@ -22,7 +23,8 @@ export const startDeviceSession = defineCallable<'startDeviceSession'>({
   roles: ['delegate'],
   allowsUnboundDelegate: true,
   schema: deviceSessionRequestSchema,
-  async handleRequest(request, { user, companyId }) {
+  async handleRequest(request, { user, companyId, token }) {
+    await assertTokenNotRevoked(token);
     const installation = await firestore.runTransaction((transaction) =>
       resolveInstallation(transaction, user, request),
     );
