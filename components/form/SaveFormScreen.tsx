@@ -3,7 +3,6 @@ import type { FieldValues } from 'react-hook-form';
 
 import { Screen, StackHeader } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
-import { t } from '@/lib/i18n';
 
 import { DiscardGuard } from './DiscardGuard';
 import { SaveActions } from './SaveActions';

@@ -1,8 +1,9 @@
-import { App } from '@/app/App';
-import { createFirebaseClient } from '@/lib/backend/firebaseClient';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
+
+import { App } from '@/app/App';
+import { createFirebaseClient } from '@/lib/backend/firebaseClient';
 
 import { browserAdapters } from './browserAdapters';
 import { PhoneFrame } from './PhoneFrame';

@@ -1,5 +1,6 @@
-import { darkColors } from '@/theme/colors';
 import { useState, type CSSProperties, type ReactElement } from 'react';
+
+import { darkColors } from '@/theme/colors';
 
 import { DEV_LOGINS, DEV_PASSWORD } from '../logins';
 import {

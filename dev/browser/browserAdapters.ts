@@ -1,3 +1,5 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
 import type {
   CsvFile,
   HtmlDocument,
@@ -5,7 +7,6 @@ import type {
   PickedFile,
   PlatformAdapters,
 } from '@/platform/types';
-import { getDocumentAsync } from 'expo-document-picker';
 
 import { reportToConsole } from '../reportToConsole';
 import { readHardwareId } from './simulatedDevice';

@@ -1,8 +1,9 @@
-import type { FirebaseClient } from '@/lib/backend/firebaseClient';
 import type { FirebaseOptions } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
+
+import type { FirebaseClient } from '@/lib/backend/firebaseClient';
 
 import { getPort, readEmulatorAddress } from './address';
 

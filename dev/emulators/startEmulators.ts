@@ -1,7 +1,8 @@
-import firebaseConfig from '@/firebase.json';
 import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream, existsSync, rmSync, writeFileSync } from 'node:fs';
+
+import firebaseConfig from '@/firebase.json';
 
 import { getPort, type EmulatorAddress, type ServiceName } from './address';
 

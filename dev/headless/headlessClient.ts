@@ -1,7 +1,12 @@
+import { initializeApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { randomUUID } from 'node:crypto';
+
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
 import { createDraftLine } from '@/domain/drafts';
 import { AppError } from '@/domain/errors';
 import type {
+  CollectionName,
   CreditNote,
   EpochMs,
   Invoice,
@@ -12,7 +17,7 @@ import type {
 } from '@/domain/types';
 import { createBackend } from '@/lib/backend/createBackend';
 import { createFirebaseClient } from '@/lib/backend/firebaseClient';
-import type { Backend } from '@/lib/backend/types';
+import type { Backend, DocumentQuery } from '@/lib/backend/types';
 import type { ServiceDependencies } from '@/services/dependencies';
 import { saveDraftLines } from '@/services/sales/drafts';
 import { issueInvoice, type SaleTerms } from '@/services/sales/issueInvoice';
@@ -25,10 +30,8 @@ import {
   type DelegateWorkspace,
   type Workspace,
 } from '@/services/workspace';
-import { initializeApp } from 'firebase/app';
-import { inMemoryPersistence } from 'firebase/auth';
-import { randomUUID } from 'node:crypto';
 
+import { assertQueryIndexed } from './assertQueryIndexed';
 import { connectEmulators, getEmulatorOptions } from '../emulators/connect';
 import { DEV_PASSWORD } from '../logins';
 import { getRequired } from './getRequired';
@@ -196,6 +199,8 @@ export class HeadlessClient {
       const sendWrappedRequest = async (...parameters: unknown[]): Promise<unknown> => {
         if (this.isOffline)
           throw new AppError('unreachable', `Client is offline: method=${methodName}`);
+        if (methodName === 'queryDocuments')
+          assertQueryIndexed(parameters[0] as DocumentQuery<CollectionName>);
         return this.interceptRequest({ methodName, parameters, send: () => method(...parameters) });
       };
       return [methodName, LOCAL_METHOD_NAMES.includes(methodName) ? method : sendWrappedRequest];

@@ -1,7 +1,8 @@
+import type { ReactElement } from 'react';
+
 import { App } from '@/app/App';
 import { createNativeFirebaseClient } from '@/lib/backend/createNativeFirebaseClient';
 import { createNativeAdapters } from '@/platform/native/createNativeAdapters';
-import type { ReactElement } from 'react';
 
 import { connectEmulators, getEmulatorOptions } from '../emulators/connect';
 import { reportToConsole } from '../reportToConsole';

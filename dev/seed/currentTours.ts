@@ -1,7 +1,8 @@
+import { sortBy } from 'es-toolkit';
+
 import { addDaysToDate, toBusinessDate } from '@/domain/dates';
 import { firestore } from '@/functions/src/common/admin';
 import { createCompanyQuery, findDocuments, runQuery } from '@/functions/src/common/documents';
-import { sortBy } from 'es-toolkit';
 
 import { DEMO_COMPANY_ID } from './demoCompany';
 import { buildTour } from './factories';

@@ -1,8 +1,9 @@
-import { parseAmount } from '@/domain/numberInput';
-import type { Company, Customer, Device, PosClass, Product, Route, User } from '@/domain/types';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
+
+import { parseAmount } from '@/domain/numberInput';
+import type { Company, Customer, Device, PosClass, Product, Route, User } from '@/domain/types';
 
 import { DEV_HARDWARE_ID, DEV_LOGINS } from '../logins';
 import {

@@ -1,9 +1,10 @@
 /** Documents with default values, for the seed, tests and benchmarks. Nothing here is stored. */
 
+import { randomUUID } from 'node:crypto';
+
 import { toBusinessDate } from '@/domain/dates';
 import { createPlannedTour } from '@/domain/tourAssignment';
 import type { Company, Customer, Device, PosClass, Product, Tour, User } from '@/domain/types';
-import { randomUUID } from 'node:crypto';
 
 type Fields<Document, RequiredName extends keyof Document> = Partial<Document> &
   Pick<Document, RequiredName>;

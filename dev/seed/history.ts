@@ -1,9 +1,10 @@
+import { range } from 'es-toolkit';
+
 import { addDaysToDate, MINUTE_MS, parseBusinessDate, toBusinessDate } from '@/domain/dates';
 import { SKIP_REASONS, type Device, type Tour, type User, type Visit } from '@/domain/types';
 import { getCustomerBalance } from '@/services/sales/customerDocuments';
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { endTour, skipVisit, startTour } from '@/services/sales/tours';
-import { range } from 'es-toolkit';
 
 import type { DemoCompany } from './demoCompany';
 import { buildTour } from './factories';

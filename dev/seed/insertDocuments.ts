@@ -1,8 +1,9 @@
+import { chunk } from 'es-toolkit';
+
 import type { CollectionName, Collections } from '@/domain/types';
 import { auth, firestore } from '@/functions/src/common/admin';
 import { saveDocument } from '@/functions/src/common/documents';
 import { createUniqueKey, type UniqueScope } from '@/functions/src/common/uniqueKeys';
-import { chunk } from 'es-toolkit';
 
 import { DEV_PASSWORD } from '../logins';
 

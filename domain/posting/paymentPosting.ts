@@ -43,7 +43,7 @@ export function postOfficeReversal(
   ledger: Ledger,
   payment: Payment,
   businessDate: BusinessDate,
-  resolution: Resolution,
+  resolution: Resolution<'reversed'>,
 ): void {
   const reversal = createReversal(payment, { ...payment, businessDate }, resolution.at);
   addReversal(ledger, payment, { ...reversal, resolution });

@@ -76,7 +76,7 @@ export function postSettlement(ledger: Ledger, operation: OperationOf<'submitSet
 export function markSettlementApproved(
   ledger: Ledger,
   settlement: Settlement,
-  resolution: Resolution,
+  resolution: Resolution<'approved'>,
 ): void {
   const lines = listStockDifferences(settlement);
   ledger.settlements.set({ ...settlement, status: 'approved', resolution });

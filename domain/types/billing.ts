@@ -103,7 +103,7 @@ export interface Payment extends PaymentContent, DelegateRecord {
   reversesPaymentId: string | null;
   isReversed: boolean;
   /** In a supervisor's reversal: who made it, and why. */
-  resolution: Resolution | null;
+  resolution: Resolution<'reversed'> | null;
   /** The `index` of the delegate's settlement that includes this payment; `null` until it posts. */
   settlementIndex: number | null;
 }

@@ -21,8 +21,11 @@ export interface RejectionReason {
   productName: string | null;
 }
 
-export interface Resolution {
-  decision: 'accepted' | 'dismissed' | 'acknowledged' | 'approved' | 'reversed';
+export type ReviewDecision = 'accepted' | 'dismissed' | 'acknowledged';
+
+/** An office user's decision: who made it, when and why. */
+export interface Resolution<Decision = ReviewDecision> {
+  decision: Decision;
   userId: string;
   userName: string;
   note: string | null;

@@ -74,5 +74,5 @@ export interface Settlement extends SettlementContent, DelegateRecord {
   index: number;
   submittedAt: EpochMs;
   status: 'submitted' | 'approved';
-  resolution: Resolution | null;
+  resolution: Resolution<'approved'> | null;
 }

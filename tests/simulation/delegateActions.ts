@@ -80,6 +80,8 @@ export async function issueSale(context) {
     ...describeRecord(van, invoice),
     amount,
     terms,
+    productId: product.id,
+    qty: sale.scale / 1000,
     voidRequests: [],
   });
 }
@@ -107,6 +109,35 @@ export async function voidSale(context) {
     isMoneyReturned,
   });
   world.model.invoices.get(invoice.id).voidRequests.push({ isMoneyReturned });
+}
+
+/** Returns a whole invoice, so that the credit equals an amount that a balance can be decoded into. */
+export async function returnSale(context) {
+  const { world, van, random } = context;
+  const invoice = pickInvoice(
+    context,
+    ({ status, creditNoteIds }) => status === 'issued' && creditNoteIds.length === 0,
+  );
+  if (!invoice) return;
+  const { amount, productId, qty } = world.model.invoices.get(invoice.id);
+  const condition = random.pickItem(['sellable', 'damaged']);
+  const creditNote = await van.handheld.returnGoods(invoice.id, [{ lineIndex: 0, qty, condition }]);
+  world.model.creditNotes.set(creditNote.id, {
+    ...describeRecord(van, creditNote),
+    invoiceId: invoice.id,
+    amount,
+    productId,
+    qty,
+    condition,
+  });
+}
+
+export async function settleDay({ world, van, random }) {
+  const { id, name, unit } = random.pickItem(world.products);
+  const settlement = await van.handheld.submitSettlement({
+    stockCounts: [{ productId: id, productName: name, unit, countedQty: random.getInteger(0, 50) }],
+  });
+  world.model.settlements.set(settlement.id, describeRecord(van, settlement));
 }
 
 export async function retrySale(context) {

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { pick, sumBy } from 'es-toolkit';
 import assert from 'node:assert/strict';
 
 import { addDaysToDate, toBusinessDate } from '@/domain/dates';
@@ -7,6 +7,7 @@ import { listServerDocuments } from '@/tests/support/server';
 
 import { CLOCK_OFFSET_DAYS } from './delegateActions';
 import { decodeBalance, listCustomerRecords } from './model';
+import { assertCashSettledOnce, assertStockExact } from './vanInvariants';
 import { isSignedIn } from './world';
 
 /** Holds after every step: no balance on a handheld contains an amount twice, or with a wrong sign. */
@@ -22,7 +23,7 @@ export function assertNothingCountedTwice({ model, vans }) {
         `Balance has an unknown amount: delegate=${delegate.name}, remainder=${remainder}`,
       );
       for (const { record, multiple } of terms) {
-        const permittedMultiples = record.terms === 'credit' ? [0, 1] : [0, -1];
+        const permittedMultiples = listPermittedMultiples(record);
         assert(
           permittedMultiples.includes(multiple),
           `Amount miscounted: delegate=${delegate.name}, number=${record.number}, multiple=${multiple}`,
@@ -32,14 +33,33 @@ export function assertNothingCountedTwice({ model, vans }) {
   }
 }
 
+/** An unpaid invoice adds its amount once. A payment without a counted invoice subtracts it once. */
+function listPermittedMultiples({ terms, isReversed }) {
+  if (terms === 'credit') return [0, 1];
+  return terms === 'cash' && isReversed ? [-1, 0, 1] : [-1, 0];
+}
+
 /** Holds once the faults have stopped and every handheld has synced. Returns the server's records. */
 export async function assertFinalState(world) {
   const server = {};
-  for (const name of ['invoices', 'payments', 'customers', 'rejections', 'tours']) {
+  for (const name of [
+    'invoices',
+    'payments',
+    'customers',
+    'rejections',
+    'tours',
+    'creditNotes',
+    'settlements',
+    'vans',
+    'stockMovements',
+  ]) {
     server[name] = await listServerDocuments(name, world.companyId);
   }
   assertInvoicesAccountedFor(world.model, server);
   assertPaymentsPostedOnce(world.model, server);
+  assertReturnsAccountedFor(world.model, server);
+  assertStockExact(world, server);
+  assertCashSettledOnce(world, server);
   assertToursRecorded(world.model, server);
   assertNumbersUnique(world.model);
 
@@ -58,7 +78,7 @@ function assertInvoicesAccountedFor(model, { invoices, rejections }) {
   );
   for (const { reason } of rejections)
     assert(
-      ['productInactive', 'voidNotSameDay'].includes(reason.code),
+      ['productInactive', 'voidNotSameDay', 'invoiceVoid'].includes(reason.code),
       `Unexpected rejection: code=${reason.code}`,
     );
 
@@ -99,9 +119,9 @@ function assertPaymentsPostedOnce(model, { invoices, payments, rejections }) {
     const refundCount = payments.filter(
       ({ invoiceId, amount }) => invoiceId === invoice.id && amount < 0,
     ).length;
-    const isRefundRequested = model.invoices
-      .get(invoice.id)
-      .voidRequests.some(({ isMoneyReturned }) => isMoneyReturned);
+    const { isReversed, voidRequests } = model.invoices.get(invoice.id);
+    const isRefundRequested =
+      isReversed || voidRequests.some(({ isMoneyReturned }) => isMoneyReturned);
     const isVoidRejected = rejections.some(
       ({ invoiceId, kind }) => invoiceId === invoice.id && kind === 'void',
     );
@@ -110,6 +130,17 @@ function assertPaymentsPostedOnce(model, { invoices, payments, rejections }) {
       `Wrong refund: number=${invoice.number}, refundCount=${refundCount}`,
     );
   }
+}
+
+function assertReturnsAccountedFor(model, { creditNotes, rejections }) {
+  const rejectedNumbers = rejections
+    .filter(({ kind }) => kind === 'creditNote')
+    .map(({ documentNumber }) => documentNumber);
+  const listNumbers = (records) => records.map(({ number }) => number);
+  assert.deepEqual(
+    [...listNumbers(creditNotes), ...new Set(rejectedNumbers)].sort(),
+    listNumbers([...model.creditNotes.values()]).sort(),
+  );
 }
 
 function assertToursRecorded(model, { tours }) {
@@ -125,31 +156,33 @@ function assertToursRecorded(model, { tours }) {
 }
 
 function assertNumbersUnique(model) {
-  const numbers = [...model.invoices.values(), ...model.payments.values()].map(
-    ({ number }) => number,
-  );
+  const numbers = [model.invoices, model.payments, model.creditNotes, model.settlements]
+    .flatMap((records) => [...records.values()])
+    .map(({ number }) => number);
   assert.equal(new Set(numbers).size, numbers.length, 'A document number was used twice');
 }
 
 /** Amounts come from the model; the server supplies only the outcomes, which are checked above. */
-function listExpectedEntries(model, { invoices, payments }) {
+function listExpectedEntries(model, { invoices, payments, creditNotes }) {
   const invoiceEntries = invoices.map(({ id, status, syncState }) => {
     const record = model.invoices.get(id);
+    const sales = status === 'issued' && syncState === 'synced' ? record.amount : 0;
+    const isReturned = creditNotes.some(({ invoiceId }) => invoiceId === id);
     const isRefunded = payments.some(({ invoiceId, amount }) => invoiceId === id && amount < 0);
     return {
       ...record,
-      sales: status === 'issued' && syncState === 'synced' ? record.amount : 0,
+      sales,
+      returns: isReturned ? sales : 0,
       collected: record.terms === 'cash' && !isRefunded ? record.amount : 0,
     };
   });
-  return [
-    ...invoiceEntries,
-    ...[...model.payments.values()].map((record) => ({
-      ...record,
-      sales: 0,
-      collected: record.amount,
-    })),
-  ];
+  const paymentEntries = [...model.payments.values()].map((record) => ({
+    ...record,
+    sales: 0,
+    returns: 0,
+    collected: record.isReversed ? 0 : record.amount,
+  }));
+  return [...invoiceEntries, ...paymentEntries];
 }
 
 function assertBalancesExact(entries, { customers }) {
@@ -158,7 +191,7 @@ function assertBalancesExact(entries, { customers }) {
       balance,
       sumBy(
         entries.filter(({ customerId }) => customerId === id),
-        ({ sales, collected }) => sales - collected,
+        ({ sales, returns, collected }) => sales - returns - collected,
       ),
       'Wrong server balance',
     );
@@ -177,7 +210,7 @@ async function assertReportsExact({ vans, supervisorClient }, entries) {
       delegateId: delegate.id,
     });
     const ownEntries = entries.filter(({ delegateId }) => delegateId === delegate.id);
-    for (const name of ['sales', 'collected'])
+    for (const name of ['sales', 'returns', 'collected'])
       assert.equal(
         totals[name],
         sumBy(ownEntries, (entry) => entry[name]),
@@ -186,9 +219,14 @@ async function assertReportsExact({ vans, supervisorClient }, entries) {
   }
 }
 
-function assertHandheldsAgree({ vans }, { customers, invoices }) {
+function assertHandheldsAgree({ vans }, { customers, invoices, vans: serverVans }) {
   for (const { handheld, delegate } of vans) {
     assert.equal(handheld.pendingCount, 0, `Queue is not empty: delegate=${delegate.name}`);
+    const describeVan = (van) => pick(van, ['stock', 'unsettledAmounts']);
+    assert.deepEqual(
+      describeVan(handheld.delegateWorkspace.delegate.projection.getState().van),
+      describeVan(serverVans.find(({ id }) => id === delegate.id)),
+    );
     for (const { id, balance } of customers.filter(({ deleted }) => !deleted)) {
       assert.equal(
         getCustomerBalance(handheld.delegateWorkspace, id),

@@ -11,6 +11,10 @@ export function createModel() {
   return {
     invoices: new Map(),
     payments: new Map(),
+    creditNotes: new Map(),
+    settlements: new Map(),
+    transfers: [],
+    reversedAfterSettlementIds: new Set(),
     tourStates: new Map(),
     skippedVisitIds: new Set(),
     operationCount: 0,

@@ -1,6 +1,8 @@
 import { pick, sortBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 
-import { listServerDocuments } from '@/tests/support/server';
+import { toBusinessDate } from '@/domain/dates';
+import { getServerDocument, listServerDocuments } from '@/tests/support/server';
 
 import { BASE_UNIT_PRICE, installApp, isSignedIn } from './world';
 
@@ -54,6 +56,48 @@ export async function resolveRejection({ world, random }) {
     }),
     isSignedIn(van) && van.handheld.workspace.sync.runSync(),
   ]);
+}
+
+export async function transferStock({ world, van, random }) {
+  const kind = random.pickItem(['load', 'unload']);
+  const line = { productId: random.pickItem(world.products).id, qty: random.getInteger(1, 50) };
+  await world.supervisorClient.callFunction('transferStock', {
+    id: randomUUID(),
+    delegateId: van.delegate.id,
+    kind,
+    lines: [line],
+  });
+  world.model.transfers.push({
+    ...line,
+    delegateId: van.delegate.id,
+    qty: kind === 'load' ? line.qty : -line.qty,
+  });
+}
+
+export async function approveSettlement({ world, random }) {
+  const id =
+    world.model.settlements.size > 0 && random.pickItem([...world.model.settlements.keys()]);
+  if (id) await world.supervisorClient.callFunction('approveSettlement', { id, note: null });
+}
+
+export async function reversePayment({ world, random }) {
+  const payments = (await listServerDocuments('payments', world.companyId)).filter(
+    ({ amount, isReversed }) => amount > 0 && !isReversed,
+  );
+  if (payments.length === 0) return;
+  const { id, invoiceId, delegateId, settlementIndex } = random.pickItem(
+    sortBy(payments, ['number']),
+  );
+  await world.supervisorClient.callFunction('reversePayment', {
+    paymentId: id,
+    reason: 'Bounced',
+    businessDate: toBusinessDate(Date.now()),
+  });
+
+  const record = world.model.payments.get(id) ?? world.model.invoices.get(invoiceId);
+  record.isReversed = true;
+  const { settlementCount } = await getServerDocument('vans', delegateId);
+  if (settlementIndex < settlementCount) world.model.reversedAfterSettlementIds.add(id);
 }
 
 export async function revokeAccess({ world, van, random }) {

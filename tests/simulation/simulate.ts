@@ -18,6 +18,7 @@ const EXPECTED_ERROR_CODES = [
   'storageFailed',
   'invoiceNotVoidable',
   'invalidTourState',
+  'customerUnavailable',
   'customerHasRecords',
   'notFound',
 ];
@@ -26,6 +27,8 @@ const WEIGHTED_ACTIONS = [
   [30, runOnHandheld(delegateActions.issueSale)],
   [10, runOnHandheld(delegateActions.collectPayment)],
   [8, runOnHandheld(delegateActions.voidSale)],
+  [5, runOnHandheld(delegateActions.returnSale)],
+  [4, runOnHandheld(delegateActions.settleDay)],
   [5, runOnHandheld(delegateActions.retrySale)],
   [12, runOnHandheld(delegateActions.advanceTour)],
   [14, runOnHandheld(delegateActions.runSync)],
@@ -38,6 +41,9 @@ const WEIGHTED_ACTIONS = [
   [1, officeActions.deleteCustomer],
   [1, officeActions.cancelTour],
   [2, officeActions.resolveRejection],
+  [1, officeActions.transferStock],
+  [1, officeActions.approveSettlement],
+  [1, officeActions.reversePayment],
   [1, officeActions.revokeAccess],
   [8, officeActions.restoreAccess],
 ];
@@ -65,11 +71,13 @@ export async function simulateSeed(seed: number) {
   }
   await stopFaults(world);
 
-  const { invoices, rejections } = await assertFinalState(world);
+  const { invoices, creditNotes, settlements, rejections } = await assertFinalState(world);
   return {
     operations: world.model.operationCount,
     invoices: invoices.length,
     voids: invoices.filter(({ status }) => status === 'void').length,
+    creditNotes: creditNotes.length,
+    settlements: settlements.length,
     rejections: rejections.length,
     acceptances: rejections.filter(({ resolution }) => resolution?.decision === 'accepted').length,
   };

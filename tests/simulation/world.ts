@@ -17,7 +17,7 @@ const TOURS_PER_VAN = 5;
 /** Creates a company whose three handhelds share their customers. */
 export async function createWorld(seed: number) {
   const random = new SeededRandom(seed);
-  const fixture = await createCompanyFixture();
+  const fixture = await createCompanyFixture({ company: { tracksVanStock: true } });
   const { companyId } = fixture;
   const posClasses = [0, 5].map((discountPct) =>
     buildPosClass({ companyId, name: `Class ${discountPct}`, discountPct }),

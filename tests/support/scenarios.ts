@@ -37,6 +37,15 @@ export async function postModifiedSale(
   sequence?: number,
 ) {
   await handheld.issueInvoice(standardSale);
+  return postModifiedOperation(handheld, modifyOperation, sequence);
+}
+
+/** Posts a changed copy of the first queued operation instead of the original. */
+export async function postModifiedOperation(
+  handheld: HeadlessClient,
+  modifyOperation,
+  sequence?: number,
+) {
   const { queue } = handheld.delegateWorkspace.delegate;
   const [entry] = queue.store.getState().entries;
   const operation = { ...JSON.parse(entry.content), id: randomUUID() };

@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import { idRequestSchema } from '@/domain/schemas/fields';
 import type { PosClass } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { updateUniqueKeys } from './updateUniqueKeys';
 import { firestore } from '../common/admin';

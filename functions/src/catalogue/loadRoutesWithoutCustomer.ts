@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { listCustomerRoutes, removeCustomerStop } from '@/domain/customers';
 import type { Customer, Route } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { createCompanyQuery, runQuery } from '../common/documents';
 

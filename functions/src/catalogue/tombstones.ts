@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import type { Customer, PosClass } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { loadCompanyDocument } from '../common/documents';
 

@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import type { CompanyDocument } from '@/domain/types';
 import { normalizeUniqueValue } from '@/domain/uniqueValues';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { findUniqueKeyOwner, releaseUniqueKey, reserveUniqueKey } from '../common/uniqueKeys';
 

@@ -1,3 +1,6 @@
+import { chunk } from 'es-toolkit';
+import { createHash, randomUUID } from 'node:crypto';
+
 import type { TourAssignment } from '@/domain/api/planning';
 import { addDaysToDate, toBusinessDate } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
@@ -12,8 +15,6 @@ import {
   type Tour,
   type User,
 } from '@/domain/types';
-import { chunk } from 'es-toolkit';
-import { createHash, randomUUID } from 'node:crypto';
 
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';

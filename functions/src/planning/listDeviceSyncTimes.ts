@@ -1,6 +1,7 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+
 import { emptyRequestSchema } from '@/domain/schemas/fields';
 import { OFFICE_ROLES } from '@/domain/types';
-import { orderBy, uniqBy } from 'es-toolkit';
 
 import { defineCallable } from '../common/callable';
 import { createCompanyQuery, runQuery } from '../common/documents';

@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { getMonthPeriod } from '@/domain/dates';
 import { listBalanceChanges, listEffects, updateTourSales } from '@/domain/posting/effects';
 import { LEDGER_COLLECTIONS, type Ledger } from '@/domain/posting/ledger';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { writeBalanceChange, type QueuePosition } from './customerBalances';
 import { loadUpdatedSummaries } from './summaryDocuments';

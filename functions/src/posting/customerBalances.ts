@@ -1,8 +1,9 @@
+import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+
 import { addDaysToDate, toBusinessDate } from '@/domain/dates';
 import type { BalanceChange } from '@/domain/posting/effects';
 import { RECENT_CHARGE_DAYS } from '@/domain/receivables';
 import type { Installation, OpeningBalance, Customer } from '@/domain/types';
-import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 
 import { getCollection, saveDocument, type DocumentWriter } from '../common/documents';
 

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Ledger } from '@/domain/posting/ledger';
 import {
   collectIds,
@@ -9,7 +11,6 @@ import { TrackedDocuments } from '@/domain/posting/trackedDocuments';
 import type { OperationAuthor } from '@/domain/records';
 import { TRANSFER_KINDS, type StockMovement } from '@/domain/types';
 import { createVan } from '@/domain/vans';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { CatalogueCache } from './catalogueCache';
 import { createCompanyQuery, findDocument, findDocuments, runQuery } from '../common/documents';

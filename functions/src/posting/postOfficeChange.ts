@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Ledger } from '@/domain/posting/ledger';
 import type { DocumentReferences } from '@/domain/posting/references';
 import type { DelegateRecord } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { createCatalogueCache } from './catalogueCache';
 import { commitLedger } from './commitLedger';

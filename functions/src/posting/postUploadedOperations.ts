@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import {
   parseEnvelope,
   postOperation,
@@ -5,7 +7,6 @@ import {
 } from '@/domain/posting/operationPosting';
 import { getOperationReferences } from '@/domain/posting/references';
 import type { Company, Installation, OperationEnvelope } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { createCatalogueCache, type CatalogueCache } from './catalogueCache';
 import { commitLedger } from './commitLedger';

@@ -1,9 +1,10 @@
+import { groupBy } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { Effect } from '@/domain/posting/effects';
 import type { OperationAuthor } from '@/domain/records';
 import { addToSummary, createSummary, parseSummary } from '@/domain/summaries';
 import type { BusinessDate, SummaryDocument } from '@/domain/types';
-import { groupBy } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { findDocuments } from '../common/documents';
 

@@ -1,9 +1,9 @@
 import type { Resolution, User } from '@/domain/types';
 
-export function createResolution(
+export function createResolution<Decision extends string>(
   user: User,
-  decision: Resolution['decision'],
+  decision: Decision,
   note: string | null,
-): Resolution {
+): Resolution<Decision> {
   return { decision, note, userId: user.id, userName: user.name, at: Date.now() };
 }

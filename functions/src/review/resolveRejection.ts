@@ -1,10 +1,11 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import { parseEnvelope } from '@/domain/posting/operationPosting';
 import { getOperationReferences } from '@/domain/posting/references';
 import { applyResolution, canAcceptRejection } from '@/domain/posting/resolution';
 import { rejectionDecisionSchema } from '@/domain/schemas/review';
 import { OFFICE_ROLES, type Rejection, type Resolution } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { createResolution } from './createResolution';
 import { firestore } from '../common/admin';

@@ -1,9 +1,10 @@
+import { isEqual } from 'es-toolkit';
+
 import { AppError } from '@/domain/errors';
 import { getMovementId, moveStock } from '@/domain/posting/vanPosting';
 import { stockTransferSchema } from '@/domain/schemas/officePosting';
 import { toStockLines } from '@/domain/stock';
 import { OFFICE_ROLES } from '@/domain/types';
-import { isEqual } from 'es-toolkit';
 
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
