@@ -34,7 +34,6 @@ export function RowContent({
     <View style={styles.content}>
       {leading}
       <View style={[styles.body, value ? styles.wrappingBody : null]}>
-        {' '}
         <View style={[styles.texts, value ? styles.textsBesideValue : null]}>
           <Text variant="rowTitle" numberOfLines={3}>
             {title}
