@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
-import { spacing } from '@/theme';
+import { radius, spacing, useColors } from '@/theme';
 
 import { IconButton } from './Button';
 import { Gradient } from './Gradient';
@@ -72,13 +72,29 @@ export function StackHeader(props: HeaderProps): ReactElement {
   );
 }
 
-export function HeaderAction(props: {
+interface HeaderActionProps {
   icon: IconName;
   label: string;
   onPress(): void;
   isDisabled?: boolean;
-}): ReactElement {
-  return <IconButton {...props} color="onPrimary" backgroundColor="primaryOverlay" />;
+  /** A count at the corner. Screen readers skip it, so `label` must include it. */
+  badge?: string;
+}
+
+export function HeaderAction({ badge, ...props }: HeaderActionProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View>
+      <IconButton {...props} color="onPrimary" backgroundColor="primaryOverlay" />
+      {badge ? (
+        <View aria-hidden style={[styles.badge, { backgroundColor: colors.onPrimary }]}>
+          <Text variant="badge" color="primary" maxFontSizeMultiplier={1.2} isCentered>
+            {badge}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -86,4 +102,14 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   backButton: { marginStart: -spacing.md, marginEnd: -spacing.sm },
   titles: { flex: 1 },
+  badge: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: -2,
+    end: -2,
+    minWidth: 20,
+    paddingVertical: 2,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.round,
+  },
 });
