@@ -1,5 +1,5 @@
 import type { Phone } from '@/tests/e2e/support/phone';
-import { test as baseTest } from '@/tests/e2e/support/test';
+import { test as baseTest, expect } from '@/tests/e2e/support/test';
 
 const VARIANTS = [
   { colorScheme: 'light', width: 320, height: 640 },
@@ -41,4 +41,9 @@ export async function captureScreen({ page }: Phone, name: string) {
         '[data-testid="toastAnimatedContainer"] { display: none } * { outline: none !important }',
     });
   }
+}
+
+export async function captureAfterText(phone: Phone, text: string | RegExp, name: string) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
 }

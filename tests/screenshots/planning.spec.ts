@@ -2,17 +2,11 @@ import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { skipVisit, startTour } from '@/services/sales/tours';
 import type { Phone } from '@/tests/e2e/support/phone';
 import { openSupervisorPhone, pickDate, selectCheckboxes } from '@/tests/e2e/support/planningSteps';
-import { expect } from '@/tests/e2e/support/test';
 import { addDelegate, addTour, createCompanyFixture, signInClient } from '@/tests/support/company';
 import { addCustomers, addRoute, getDateFromToday } from '@/tests/support/planning';
 import { createRejectedInvoice } from '@/tests/support/scenarios';
 
-import { ARABIC_NAME, captureScreen, LONG_NAME, test } from './capture';
-
-async function captureAfterText(phone: Phone, text: string | RegExp, name: string) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
+import { ARABIC_NAME, captureAfterText, captureScreen, LONG_NAME, test } from './capture';
 
 async function createRoutesFixture() {
   const fixture = await createCompanyFixture();
