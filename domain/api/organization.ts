@@ -13,7 +13,7 @@ export type OrganizationErrorCode =
 export type CompanySetupRequest = Pick<Company, 'name' | 'currency' | 'taxRate'>;
 
 export type CompanySettingsRequest = CompanySetupRequest &
-  Pick<Company, 'address' | 'phone' | 'taxNumber' | 'invoiceFooter'>;
+  Pick<Company, 'address' | 'phone' | 'taxNumber' | 'invoiceFooter' | 'tracksVanStock'>;
 
 /** The roles that People manages. The admin's own account is not among them. */
 export const PERSON_ROLES = ['supervisor', 'delegate'] as const;

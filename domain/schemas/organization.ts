@@ -50,6 +50,7 @@ export const companySettingsSchema: ObjectSchema<CompanySettingsRequest> = compa
     phone: optionalCodeSchema,
     taxNumber: optionalCodeSchema,
     invoiceFooter: optionalNoteSchema,
+    tracksVanStock: boolean().required(),
   },
 );
 

@@ -27,6 +27,7 @@ const SETTINGS = {
   phone: '555 0100',
   taxNumber: '3000',
   invoiceFooter: 'Thank you',
+  tracksVanStock: true,
 };
 
 describe('createFirstAdmin script', () => {

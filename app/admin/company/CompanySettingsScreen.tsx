@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { SaveFormScreen, TextField } from '@/components/form';
+import { SaveFormScreen, SwitchField, TextField } from '@/components/form';
 import { SectionHeader, showToast } from '@/components/ui';
 import { companySettingsSchema } from '@/domain/schemas/organization';
 import { useMutatingCall } from '@/hooks/callables';
@@ -19,6 +19,7 @@ export function CompanySettingsScreen({
   const company = useCompany();
   const hasInvoices = useHasDocuments('invoices');
   const hasPayments = useHasDocuments('payments');
+  const hasOpeningBalances = useHasDocuments('openingBalances');
   const saveCompanySettings = useMutatingCall('saveCompanySettings');
   const form = useSchemaForm({
     schema: companySettingsSchema,
@@ -30,6 +31,7 @@ export function CompanySettingsScreen({
       phone: company.phone ?? '',
       taxNumber: company.taxNumber ?? '',
       invoiceFooter: company.invoiceFooter ?? '',
+      tracksVanStock: company.tracksVanStock,
     },
     async onSubmit(settings) {
       await saveCompanySettings(settings);
@@ -38,13 +40,20 @@ export function CompanySettingsScreen({
     },
   });
   // A currency that was edited before the queries resolved stays editable, so it can be restored.
-  const isCurrencyLocked = (hasInvoices || hasPayments) && !form.formState.dirtyFields.currency;
+  const isCurrencyLocked =
+    (hasInvoices || hasPayments || hasOpeningBalances) && !form.formState.dirtyFields.currency;
 
   return (
     <SaveFormScreen title={t('company.settings')} form={form}>
       <FormProvider {...form}>
         <CompanyFields isCurrencyLocked={isCurrencyLocked} />
       </FormProvider>
+      <SwitchField
+        control={form.control}
+        name="tracksVanStock"
+        label={t('vanStock.setting')}
+        hint={t('vanStock.settingHint')}
+      />
       <SectionHeader title={t('company.invoiceDetails')} />
       <TextField control={form.control} name="address" label={t('company.address')} multiline />
       <TextField
@@ -72,7 +81,7 @@ export function CompanySettingsScreen({
   );
 }
 
-function useHasDocuments(collection: 'invoices' | 'payments'): boolean {
+function useHasDocuments(collection: 'invoices' | 'payments' | 'openingBalances'): boolean {
   const { data = [] } = useDocumentsQuery({ collection, filters: [], limit: 1 });
   return data.length > 0;
 }
