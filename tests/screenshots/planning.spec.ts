@@ -1,6 +1,5 @@
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { skipVisit, startTour } from '@/services/sales/tours';
-import type { Phone } from '@/tests/e2e/support/phone';
 import { openSupervisorPhone, pickDate, selectCheckboxes } from '@/tests/e2e/support/planningSteps';
 import { addDelegate, addTour, createCompanyFixture, signInClient } from '@/tests/support/company';
 import { addCustomers, addRoute, getDateFromToday } from '@/tests/support/planning';
