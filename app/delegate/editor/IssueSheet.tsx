@@ -2,17 +2,21 @@ import type { ReactElement } from 'react';
 
 import { Button, LargeAmount, Notice, playSuccessHaptic, Sheet, Text } from '@/components/ui';
 import { checkCredit } from '@/domain/credit';
-import type { Customer, MinorUnits } from '@/domain/types';
+import type { Customer, DraftLine, MinorUnits } from '@/domain/types';
 import { useProjectedBalance } from '@/hooks/delegateRecords';
 import { useCompany, useDelegateWorkspace } from '@/hooks/services';
 import { useAction } from '@/hooks/useAction';
+import { useOwnVanStock } from '@/hooks/vanStock';
 import { formatAmount } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { issueInvoice, type SaleTerms } from '@/services/sales/issueInvoice';
 
+import { StockWarning } from './StockWarning';
+
 interface IssueSheetProps {
   draftId: string;
   customer: Customer;
+  lines: DraftLine[];
   total: MinorUnits;
   onIssued(): void;
   onClose(): void;
@@ -21,12 +25,14 @@ interface IssueSheetProps {
 export function IssueSheet({
   draftId,
   customer,
+  lines,
   total,
   onIssued,
   onClose,
 }: IssueSheetProps): ReactElement {
   const workspace = useDelegateWorkspace();
   const { currency, creditPolicy } = useCompany();
+  const stock = useOwnVanStock();
   const balance = useProjectedBalance(customer);
   const credit = checkCredit({ balance, total, creditLimit: customer.creditLimit, creditPolicy });
   const isBlocked = credit.result === 'block';
@@ -72,6 +78,7 @@ export function IssueSheet({
           message={t(isBlocked ? 'editor.creditBlock' : 'editor.creditWarning')}
         />
       )}
+      {stock && <StockWarning lines={lines} stock={stock} />}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Button, EmptyState, ItemList, NoMatchState, showToast } from '@/components/ui';
 import type { Product } from '@/domain/types';
 import { useDelegateWorkspace } from '@/hooks/services';
+import { useOwnVanStock } from '@/hooks/vanStock';
 import { getErrorText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
 import { setDraftQuantity, type DraftTarget } from '@/services/sales/drafts';
@@ -11,6 +12,12 @@ import { setDraftQuantity, type DraftTarget } from '@/services/sales/drafts';
 import { ProductRow } from './ProductRow';
 import { QuantitySheet } from './QuantitySheet';
 import { useListedProducts, type ProductFilter } from './useListedProducts';
+
+const EMPTY_TITLE_KEYS = {
+  onVan: 'vanStock.empty',
+  onInvoice: 'editor.noLines',
+  boughtBefore: 'editor.noPurchases',
+} as const;
 
 interface ProductListProps {
   target: DraftTarget;
@@ -21,6 +28,7 @@ interface ProductListProps {
 
 export function ProductList({ target, ...props }: ProductListProps): ReactElement {
   const workspace = useDelegateWorkspace();
+  const stock = useOwnVanStock();
   const products = useListedProducts(target, props.filter, props.query);
   const [editedLine, setEditedLine] = useState<{ product: Product; qty: number } | null>(null);
   const editQuantity = useCallback(
@@ -46,6 +54,7 @@ export function ProductList({ target, ...props }: ProductListProps): ReactElemen
           <ProductRow
             draftId={target.draftId}
             product={product}
+            stockQty={stock ? (stock[product.id] ?? 0) : null}
             onChange={changeQuantity}
             onEdit={editQuantity}
           />
@@ -74,10 +83,7 @@ function ProductPlaceholder({
       <EmptyState icon="package" title={t('editor.noProducts')} hint={t('editor.noProductsHint')} />
     );
   return (
-    <EmptyState
-      icon="package"
-      title={t(filter === 'onInvoice' ? 'editor.noLines' : 'editor.noPurchases')}
-    >
+    <EmptyState icon="package" title={t(EMPTY_TITLE_KEYS[filter])}>
       <Button variant="tinted" label={t('editor.showAll')} onPress={onShowAll} />
     </EmptyState>
   );

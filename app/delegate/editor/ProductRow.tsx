@@ -1,18 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QuantityStepper } from '@/components/QuantityStepper';
-import { Card, Text, Touchable } from '@/components/ui';
+import { ProductQuantityCard } from '@/components/ProductQuantityCard';
+import { Text } from '@/components/ui';
+import { AvailabilityText } from '@/components/vans/AvailabilityText';
 import { calculateLineTotal } from '@/domain/money';
 import type { Product } from '@/domain/types';
 import { useDrafts } from '@/hooks/delegateRecords';
 import { formatAmount, isolateDirection } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { spacing, TOUCH_SIZE } from '@/theme';
 
 interface ProductRowProps {
   draftId: string;
   product: Product;
+  /** `null` when van stock is not tracked. */
+  stockQty: number | null;
   onChange(product: Product, qty: number): void;
   onEdit(product: Product, qty: number): void;
 }
@@ -20,6 +22,7 @@ interface ProductRowProps {
 export const ProductRow = memo(function ProductRow({
   draftId,
   product,
+  stockQty,
   onChange,
   onEdit,
 }: ProductRowProps): ReactElement {
@@ -33,37 +36,28 @@ export const ProductRow = memo(function ProductRow({
   });
 
   return (
-    <Card style={styles.row}>
-      <Touchable onPress={() => onEdit(product, qty)} style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={3}>
-          {product.name}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {line ? `${priceText} · ` : priceText}
-          {line && (
-            <Text variant="caption" color="accent" style={styles.lineTotal}>
-              {formatAmount(calculateLineTotal(line))}
-            </Text>
-          )}
-        </Text>
-        {!product.active && (
-          <Text variant="caption" color="danger">
-            {t('editor.inactive')}
+    <ProductQuantityCard
+      name={product.name}
+      qty={qty}
+      onChange={(newQty) => onChange(product, newQty)}
+      onEdit={() => onEdit(product, qty)}
+    >
+      <Text variant="caption" color="textMuted">
+        {line ? `${priceText} · ` : priceText}
+        {line && (
+          <Text variant="caption" color="accent" style={styles.lineTotal}>
+            {formatAmount(calculateLineTotal(line))}
           </Text>
         )}
-      </Touchable>
-      <QuantityStepper
-        name={product.name}
-        qty={qty}
-        onChange={(newQty) => onChange(product, newQty)}
-        onEdit={() => onEdit(product, qty)}
-      />
-    </Card>
+      </Text>
+      {stockQty !== null && <AvailabilityText stockQty={stockQty} outgoingQty={qty} />}
+      {!product.active && (
+        <Text variant="caption" color="danger">
+          {t('editor.inactive')}
+        </Text>
+      )}
+    </ProductQuantityCard>
   );
 });
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10, paddingEnd: spacing.md },
-  texts: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
-  lineTotal: { fontWeight: '700' },
-});
+const styles = StyleSheet.create({ lineTotal: { fontWeight: '700' } });

@@ -56,6 +56,7 @@ export function TotalsFooter({
         <IssueSheet
           draftId={target.draftId}
           customer={customer}
+          lines={lines}
           total={totals.total}
           onIssued={onIssued}
           onClose={() => setIsIssueOpen(false)}

@@ -5,9 +5,10 @@ import { searchIndex } from '@/domain/search';
 import type { InvoiceDraft, Product } from '@/domain/types';
 import { useDrafts, useProjection } from '@/hooks/delegateRecords';
 import { useProductIndex } from '@/hooks/replica';
+import { useOwnVanStock } from '@/hooks/vanStock';
 import type { DraftTarget } from '@/services/sales/drafts';
 
-export type ProductFilter = 'all' | 'boughtBefore' | 'onInvoice';
+export type ProductFilter = 'all' | 'onVan' | 'boughtBefore' | 'onInvoice';
 
 /** An inactive product is listed only while it is on the draft, so that it can be removed. */
 export function useListedProducts(
@@ -16,6 +17,7 @@ export function useListedProducts(
   query: string,
 ): Product[] {
   const productIndex = useProductIndex();
+  const stock = useOwnVanStock();
   const invoices = useProjection((projection) => projection.invoices);
   const draftProductIds = useDrafts(
     useShallow(
@@ -36,9 +38,10 @@ export function useListedProducts(
     () =>
       searchIndex(productIndex, query).filter(({ id, active }) => {
         if (filter === 'onInvoice') return draftProductIds.has(id);
+        if (filter === 'onVan') return active && (stock?.[id] ?? 0) > 0;
         if (filter === 'boughtBefore') return active && boughtProductIds.has(id);
         return active || draftProductIds.has(id);
       }),
-    [productIndex, query, filter, draftProductIds, boughtProductIds],
+    [productIndex, query, filter, draftProductIds, boughtProductIds, stock],
   );
 }

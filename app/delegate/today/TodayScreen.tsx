@@ -16,6 +16,7 @@ import { t } from '@/lib/i18n';
 import { DayFigures } from './DayFigures';
 import { DayProgress } from './DayProgress';
 import { TourSection } from './TourSection';
+import { VanShortcuts } from './VanShortcuts';
 import { ClockSkewNotice } from '../sync/ClockSkewNotice';
 
 const STATE_ORDER: TourState[] = ['in_progress', 'planned', 'completed'];
@@ -48,6 +49,7 @@ export function TodayScreen(): ReactElement {
       <ClockSkewNotice />
       <ReplicaGate>
         <DayFigures today={today} />
+        <VanShortcuts />
         {tours.map((tour) => (
           <TourSection
             key={tour.id}

@@ -18,6 +18,7 @@ import { TourFilters } from './TourFilters';
 import { TourProgressCard } from './TourProgressCard';
 import { useDelegateStatusLookup } from './useDelegateStatusLookup';
 import { ReviewButton } from '../review/ReviewButton';
+import { VansButton } from '../vans/VansButton';
 
 export function ToursScreen(): ReactElement {
   const navigation = useNavigation();
@@ -43,7 +44,12 @@ export function ToursScreen(): ReactElement {
     <TabHeader
       title={t('common.tabs.Tours')}
       subtitle={toursQuery.data ? summarizeTours(tours) : formatDay(date)}
-      actions={<ReviewButton />}
+      actions={
+        <>
+          <VansButton />
+          <ReviewButton />
+        </>
+      }
     >
       <DateStrip date={date} today={today} onChange={selectDate} />
     </TabHeader>
