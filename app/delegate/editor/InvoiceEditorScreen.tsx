@@ -1,15 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import {
-  Chip,
-  ChipBar,
-  Dialog,
-  HeaderAction,
-  ListScreen,
-  SearchField,
-  StackHeader,
-} from '@/components/ui';
+import { Dialog, HeaderAction, ListScreen, SearchField, StackHeader } from '@/components/ui';
 import { useDrafts } from '@/hooks/delegateRecords';
 import { useReplica } from '@/hooks/replica';
 import { useDelegateWorkspace } from '@/hooks/services';
@@ -17,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
+import { ProductFilterChips } from './ProductFilterChips';
 import { ProductList } from './ProductList';
 import { TotalsFooter } from './TotalsFooter';
 import type { ProductFilter } from './useListedProducts';
@@ -66,19 +59,7 @@ export function InvoiceEditorScreen({
       toolbar={
         <>
           <SearchField placeholder={t('editor.search')} onSearch={searchProducts} />
-          <ChipBar>
-            <Chip label={t('common.all')} isSelected={filter === 'all'} onPress={showAllProducts} />
-            <Chip
-              label={t('editor.boughtBefore')}
-              isSelected={filter === 'boughtBefore'}
-              onPress={() => setFilter('boughtBefore')}
-            />
-            <Chip
-              label={t('editor.onInvoice', { count: lineCount })}
-              isSelected={filter === 'onInvoice'}
-              onPress={() => setFilter('onInvoice')}
-            />
-          </ChipBar>
+          <ProductFilterChips filter={filter} lineCount={lineCount} onChange={setFilter} />
         </>
       }
       footer={
