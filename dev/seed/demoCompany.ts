@@ -18,6 +18,14 @@ import type { SeededRandom } from './random';
 
 export const DEMO_COMPANY_ID = 'demo-company';
 
+export const DEMO_SUPERVISOR = buildUser({
+  id: 'demo-supervisor',
+  companyId: DEMO_COMPANY_ID,
+  role: 'supervisor',
+  name: 'Supervisor 1',
+  email: DEV_LOGINS.supervisor,
+});
+
 export interface DemoCompany {
   companies: Company[];
   users: User[];
@@ -135,14 +143,9 @@ export function buildDemoCompany(random: SeededRandom): DemoCompany {
     phone: '+966 12 555 0100',
     taxNumber: '300000000000003',
     invoiceFooter: 'Thank you for your business. Payment is due within 30 days.',
+    tracksVanStock: true,
   });
   const admin = buildUser({ companyId, role: 'admin', name: 'Admin 1', email: DEV_LOGINS.admin });
-  const supervisor = buildUser({
-    companyId,
-    role: 'supervisor',
-    name: 'Supervisor 1',
-    email: DEV_LOGINS.supervisor,
-  });
   const delegates = [DEV_LOGINS.delegate, 'delegate2@example.com', 'delegate3@example.com'].map(
     (email, index) =>
       buildUser({
@@ -150,7 +153,7 @@ export function buildDemoCompany(random: SeededRandom): DemoCompany {
         role: 'delegate',
         name: `Delegate ${index + 1}`,
         email,
-        supervisorId: supervisor.id,
+        supervisorId: DEMO_SUPERVISOR.id,
       }),
   );
   const devices = delegates.map((delegate, index) =>
@@ -184,13 +187,18 @@ export function buildDemoCompany(random: SeededRandom): DemoCompany {
 
   return {
     companies: [company],
-    users: [admin, supervisor, ...delegates],
+    users: [admin, DEMO_SUPERVISOR, ...delegates],
     devices,
     posClasses,
     products: readProducts(),
     customers,
     routes,
   };
+}
+
+/** Vans carry no household goods, so that the catalogue also has products without stock. */
+export function isStandardVanProduct({ sku, active }: Product): boolean {
+  return active && !sku.startsWith('HOM-');
 }
 
 function getPosClassId(index: number): string {

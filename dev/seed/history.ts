@@ -1,23 +1,37 @@
-import { range } from 'es-toolkit';
+import {
+  addDaysToDate,
+  DAY_MS,
+  MINUTE_MS,
+  parseBusinessDate,
+  toBusinessDate,
+} from '@/domain/dates';
+import { listStockDifferences } from '@/domain/settlements';
+import type { Device, Product, Tour, User } from '@/domain/types';
+import { firestore } from '@/functions/src/common/admin';
+import { createCompanyQuery, runQuery, updateDocument } from '@/functions/src/common/documents';
+import { maxBy, range } from 'es-toolkit';
 
-import { addDaysToDate, MINUTE_MS, parseBusinessDate, toBusinessDate } from '@/domain/dates';
-import { SKIP_REASONS, type Device, type Tour, type User, type Visit } from '@/domain/types';
-import { getCustomerBalance } from '@/services/sales/customerDocuments';
-import { voidInvoice } from '@/services/sales/invoiceCorrections';
-import { endTour, skipVisit, startTour } from '@/services/sales/tours';
-
-import type { DemoCompany } from './demoCompany';
+import { getTourStartTime, runTour, settleDay } from './delegateDay';
+import { DEMO_COMPANY_ID, isStandardVanProduct, type DemoCompany } from './demoCompany';
 import { buildTour } from './factories';
 import { insertDocuments } from './insertDocuments';
+import { approveSettlements, CHEQUE_CLEARING_MS, refillVan, reverseCheque } from './officePostings';
 import { SeededRandom } from './random';
 import { getRequired } from '../headless/getRequired';
 import { HeadlessClient } from '../headless/headlessClient';
 
 const HISTORY_DAY_COUNT = 30;
 const FRIDAY = 5;
-const TOUR_START_MINUTE = 8 * 60;
+/** A load needs a sync before and after it, and syncs take most of the seed's time. */
+const TOURS_PER_LOAD = 7;
+const LOAD_LEAD_MS = 40 * MINUTE_MS;
+const DISCONTINUED_SKU = 'HOM-006';
+/** This delegate's last day has a rejected invoice and no settlement. */
+const UNSETTLED_DELEGATE_INDEX = 1;
+/** This delegate's last settlement has a shortage and awaits approval. */
+const SHORTAGE_DELEGATE_INDEX = 2;
 
-/** Drives each delegate's past tours through the real queue, sync and posting. */
+/** Drives each delegate's past days through the real queue, sync and posting. */
 export async function postDemoHistory(demo: DemoCompany): Promise<void> {
   const usersById = new Map(demo.users.map((user) => [user.id, user]));
   await Promise.all(
@@ -25,6 +39,7 @@ export async function postDemoHistory(demo: DemoCompany): Promise<void> {
       postDelegateHistory(demo, device, getRequired(usersById, device.delegateId ?? ''), index),
     ),
   );
+  await reverseRecentCheque();
 }
 
 async function postDelegateHistory(
@@ -36,21 +51,32 @@ async function postDelegateHistory(
   const random = new SeededRandom(delegateIndex + 1);
   const tours = planPastTours(demo, delegate, delegateIndex);
   await insertDocuments({ tours });
+  const productsBySku = new Map(demo.products.map((product) => [product.sku, product]));
+  const discontinuedProduct = getRequired(productsBySku, DISCONTINUED_SKU);
+  const vanProducts = demo.products.filter(isStandardVanProduct);
+  if (delegateIndex === UNSETTLED_DELEGATE_INDEX) vanProducts.push(discontinuedProduct);
 
   const client = new HeadlessClient(device.deviceId);
   await client.signIn(delegate.email);
-  await client.runSync();
-  for (const tour of tours) {
-    client.fixedTime = parseBusinessDate(tour.date).getTime() + TOUR_START_MINUTE * MINUTE_MS;
-    await startTour(client.delegateWorkspace, tour.id);
-    const servedVisits = random.hasChance(15) ? tour.visits.slice(0, -1) : tour.visits;
-    for (const visit of servedVisits) {
-      client.fixedTime += random.getInteger(25, 60) * MINUTE_MS;
-      await serveStop(client, random, tour, visit);
+  for (const [tourIndex, tour] of tours.entries()) {
+    if (tourIndex % TOURS_PER_LOAD === 0) {
+      // The queued counts must post first, or the server would expect this load in them.
+      if (client.pendingCount > 0) await client.runSync();
+      await refillVan(delegate, vanProducts, getTourStartTime(tour) - LOAD_LEAD_MS);
+      await client.runSync();
     }
-    await endTour(client.delegateWorkspace, tour.id);
+    await runTour(client, random, tour);
+
+    const isLastTour = tourIndex === tours.length - 1;
+    if (isLastTour && delegateIndex === UNSETTLED_DELEGATE_INDEX) {
+      await sellDiscontinuedProduct(client, tour, discontinuedProduct);
+    } else {
+      const hasShortage = isLastTour && delegateIndex === SHORTAGE_DELEGATE_INDEX;
+      await settleDay(client, random, { hasShortage });
+    }
   }
   await client.runSync();
+  await approveMatchingSettlements(delegate);
 }
 
 /** Each delegate alternates between two routes, and nobody works on Fridays. */
@@ -82,46 +108,37 @@ function planPastTours(
   });
 }
 
-async function serveStop(
+/** Queues a sale and deactivates its product, so that the next sync rejects the invoice. */
+async function sellDiscontinuedProduct(
   client: HeadlessClient,
-  random: SeededRandom,
   tour: Tour,
-  visit: Visit,
+  product: Product,
 ): Promise<void> {
-  const workspace = client.delegateWorkspace;
-  const stop = { tourId: tour.id, visitId: visit.id };
-  const { customerId } = visit;
-  if (random.hasChance(8)) {
-    await skipVisit(workspace, { ...stop, reason: random.pickItem(SKIP_REASONS), note: null });
-    return;
-  }
+  const customerId = tour.visits[0]?.customerId ?? '';
+  await client.issueInvoice({ customerId, lines: [{ productId: product.id, qty: 3 }] });
+  const batch = firestore.batch();
+  updateDocument(batch, 'products', product.id, { active: false });
+  await batch.commit();
+}
 
-  const balance = getCustomerBalance(workspace, customerId);
-  if (balance > 50_000 && random.hasChance(65)) {
-    const method = random.pickItem(['cash', 'cash', 'cheque', 'transfer'] as const);
-    const amount = Math.floor((balance * random.getInteger(60, 100)) / 100 / 5_000) * 5_000;
-    const reference = method === 'cash' ? null : String(random.getInteger(100_000, 999_999));
-    await client.recordPayment({ ...stop, customerId, amount, method, reference });
-  }
-
-  const products = [...workspace.replica.store.getState().products.values()].sort((first, second) =>
-    first.sku.localeCompare(second.sku),
+/** A settlement with a stock difference stays open for the supervisor. */
+async function approveMatchingSettlements(delegate: User): Promise<void> {
+  const settlements = await runQuery(
+    createCompanyQuery('settlements', DEMO_COMPANY_ID).where('delegateId', '==', delegate.id),
   );
-  const lines = random.pickDistinctItems(products, random.getInteger(2, 6)).map(({ id, unit }) => ({
-    productId: id,
-    qty: unit === 'kg' ? random.getInteger(2, 12) / 2 : random.getInteger(1, 5),
-  }));
-  const invoice = await client.issueInvoice({
-    ...stop,
-    customerId,
-    lines,
-    terms: random.hasChance(45) ? 'cash' : 'credit',
-  });
-  if (random.hasChance(1)) {
-    await voidInvoice(workspace, {
-      invoiceId: invoice.id,
-      reason: 'Wrong quantities',
-      isMoneyReturned: true,
-    });
-  }
+  await approveSettlements(
+    delegate,
+    settlements.filter((settlement) => listStockDifferences(settlement).length === 0),
+  );
+}
+
+async function reverseRecentCheque(): Promise<void> {
+  const cheques = await runQuery(
+    createCompanyQuery('payments', DEMO_COMPANY_ID).where('method', '==', 'cheque'),
+  );
+  const cheque = maxBy(
+    cheques.filter(({ at }) => at + CHEQUE_CLEARING_MS < Date.now() - DAY_MS),
+    ({ at }) => at,
+  );
+  if (cheque) await reverseCheque(cheque);
 }
