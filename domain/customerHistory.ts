@@ -1,8 +1,12 @@
 import { orderBy } from 'es-toolkit';
 
-import type { EpochMs, Invoice, Payment } from './types';
+import { parseBusinessDate } from './dates';
+import type { CreditNote, EpochMs, Invoice, OpeningBalance, Payment } from './types';
 
-export type HistoryRecord = Invoice | Payment;
+export type HistoryRecord = Invoice | Payment | CreditNote | OpeningBalance;
+
+/** The collections of the numbered documents that change a customer's balance. */
+export type RecordCollection = 'invoices' | 'payments' | 'creditNotes';
 
 /** The loaded pages of one collection, newest first. */
 export interface HistorySource {
@@ -11,7 +15,20 @@ export interface HistorySource {
 }
 
 export function isInvoice(record: HistoryRecord): record is Invoice {
-  return 'issuedAt' in record;
+  return 'status' in record;
+}
+
+export function isPayment(record: HistoryRecord): record is Payment {
+  return 'at' in record;
+}
+
+export function isCreditNote(record: HistoryRecord): record is CreditNote {
+  return 'invoiceNumber' in record;
+}
+
+/** Sorts newest first. Records with the same time keep their order. */
+export function sortHistory(records: readonly HistoryRecord[]): HistoryRecord[] {
+  return orderBy(records, [getRecordTime], ['desc']);
 }
 
 /**
@@ -23,7 +40,7 @@ export function mergeHistory(sources: HistorySource[]): HistoryRecord[] {
   const records = sources
     .flatMap((source) => source.records)
     .filter((record) => getRecordTime(record) >= cutoffTime);
-  return orderBy(records, [getRecordTime], ['desc']);
+  return sortHistory(records);
 }
 
 function getCutoffTime({ records, hasNextPage }: HistorySource): EpochMs {
@@ -31,6 +48,8 @@ function getCutoffTime({ records, hasNextPage }: HistorySource): EpochMs {
   return hasNextPage && oldestRecord ? getRecordTime(oldestRecord) : -Infinity;
 }
 
+/** An opening balance belongs at the start of its date, whenever it was imported. */
 function getRecordTime(record: HistoryRecord): EpochMs {
-  return isInvoice(record) ? record.issuedAt : record.at;
+  if (isPayment(record)) return record.at;
+  return 'issuedAt' in record ? record.issuedAt : parseBusinessDate(record.businessDate).getTime();
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Badge, Notice } from '@/components/ui';
 import type { Invoice, MinorUnits } from '@/domain/types';
@@ -15,14 +15,19 @@ import { DocumentSummary } from './DocumentSummary';
 import { getUncountedAppearance } from './RecordRows';
 import { SyncBadge } from './SyncBadge';
 
+interface InvoiceDetailsProps {
+  invoice: Invoice;
+  paidAmount: MinorUnits;
+  /** Further actions, below Print and Share. */
+  actions?: ReactNode;
+}
+
 /** The body of an invoice's screen, for every role. */
 export function InvoiceDetails({
   invoice,
   paidAmount,
-}: {
-  invoice: Invoice;
-  paidAmount: MinorUnits;
-}): ReactElement {
+  actions,
+}: InvoiceDetailsProps): ReactElement {
   const today = useToday();
   const document = createInvoiceDocument(invoice, useCompany());
   const appearance = getUncountedAppearance(invoice) ?? { icon: 'check', tone: 'success' };
@@ -41,16 +46,23 @@ export function InvoiceDetails({
           <Badge
             tone="success"
             label={
-              paidAmount >= invoice.total
+              paidAmount + invoice.creditedAmount >= invoice.total
                 ? t('invoices.paid')
                 : t('invoices.partlyPaid', { amount: formatAmount(paidAmount) })
             }
+          />
+        )}
+        {invoice.creditNoteIds.length > 0 && (
+          <Badge
+            tone="warning"
+            label={t('returns.returnedAmount', { amount: formatAmount(invoice.creditedAmount) })}
           />
         )}
         <SyncBadge syncState={invoice.syncState} />
       </DocumentSummary>
       <InvoiceNotice invoice={invoice} />
       <DocumentActions document={document} />
+      {actions}
       <DocumentCard document={document} />
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Badge, IconCircle, ListRow, type IconName } from '@/components/ui';
-import type { Invoice, Payment, SyncState } from '@/domain/types';
-import { formatAmount, formatDateTime } from '@/lib/format';
+import type { CreditNote, Invoice, OpeningBalance, Payment, SyncState } from '@/domain/types';
+import { formatAmount, formatDate, formatDateTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { getPaymentTitle } from '@/lib/recordText';
 import type { Tone } from '@/theme';
@@ -12,6 +12,15 @@ interface Appearance {
   tone: Tone;
 }
 
+export const RECORD_ICONS = {
+  openingBalance: { icon: 'flag', tone: 'accent' },
+  invoice: { icon: 'file-text', tone: 'info' },
+  void: { icon: 'slash', tone: 'textMuted' },
+  payment: { icon: 'arrow-down-left', tone: 'success' },
+  reversal: { icon: 'corner-up-left', tone: 'warning' },
+  creditNote: { icon: 'rotate-ccw', tone: 'warning' },
+} as const satisfies Record<string, Appearance>;
+
 interface RecordRowProps {
   /** Leads with the customer's name, in a list that mixes customers. */
   showsCustomer?: boolean;
@@ -20,14 +29,16 @@ interface RecordRowProps {
 
 /** Returns `null` for an invoice that counts in the totals. */
 export function getUncountedAppearance(invoice: Invoice): Appearance | null {
-  if (invoice.status === 'void') return { icon: 'slash', tone: 'textMuted' };
+  if (invoice.status === 'void') return RECORD_ICONS.void;
   return invoice.rejectionReason && { icon: 'alert-circle', tone: 'danger' };
 }
 
 export function getPaymentAppearance(payment: Payment): Appearance {
-  return payment.amount < 0
-    ? { icon: 'corner-up-left', tone: 'warning' }
-    : { icon: 'arrow-down-left', tone: 'success' };
+  return payment.amount < 0 ? RECORD_ICONS.reversal : RECORD_ICONS.payment;
+}
+
+export function getCreditNoteAppearance({ isCounted }: CreditNote): Appearance {
+  return isCounted ? RECORD_ICONS.creditNote : { ...RECORD_ICONS.creditNote, tone: 'textMuted' };
 }
 
 export function InvoiceRow({
@@ -39,7 +50,7 @@ export function InvoiceRow({
   const time = formatDateTime(invoice.issuedAt);
   return (
     <ListRow
-      leading={<IconCircle {...(uncountedAppearance ?? { icon: 'file-text', tone: 'info' })} />}
+      leading={<IconCircle {...(uncountedAppearance ?? RECORD_ICONS.invoice)} />}
       title={showsCustomer ? invoice.customerName : invoice.number}
       subtitle={showsCustomer ? `${invoice.number}\n${time}` : time}
       value={formatAmount(invoice.total)}
@@ -71,8 +82,55 @@ export function PaymentRow({
       subtitle={showsCustomer ? `${payment.customerName}\n${time}` : time}
       value={formatAmount(-payment.amount)}
       valueColor={appearance.tone}
-      trailing={renderUnsyncedBadge(payment.syncState)}
+      trailing={
+        payment.isReversed ? (
+          <Badge tone="textMuted" label={t('documents.reversed')} />
+        ) : (
+          renderUnsyncedBadge(payment.syncState)
+        )
+      }
       onPress={onPress}
+    />
+  );
+}
+
+/** The amount is shown as its effect on the balance, so it is negative. */
+export function CreditNoteRow({
+  creditNote,
+  showsCustomer,
+  onPress,
+}: RecordRowProps & { creditNote: CreditNote }): ReactElement {
+  const { number, customerName, issuedAt, total, isCounted, syncState } = creditNote;
+  return (
+    <ListRow
+      leading={<IconCircle {...getCreditNoteAppearance(creditNote)} />}
+      title={showsCustomer ? customerName : t('creditNote.title')}
+      subtitle={`${number}\n${formatDateTime(issuedAt)}`}
+      value={formatAmount(-total)}
+      valueColor={isCounted ? 'success' : 'textMuted'}
+      trailing={
+        isCounted ? (
+          renderUnsyncedBadge(syncState)
+        ) : (
+          <Badge tone="textMuted" label={t('creditNote.notCounted')} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function OpeningBalanceRow({
+  openingBalance,
+}: {
+  openingBalance: OpeningBalance;
+}): ReactElement {
+  return (
+    <ListRow
+      leading={<IconCircle {...RECORD_ICONS.openingBalance} />}
+      title={t('statement.openingBalance')}
+      subtitle={formatDate(openingBalance.businessDate)}
+      value={formatAmount(openingBalance.amount)}
     />
   );
 }

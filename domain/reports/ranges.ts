@@ -10,11 +10,19 @@ import {
   parseBusinessDate,
   toBusinessDate,
 } from '../dates';
+import { AppError } from '../errors';
 import { LIMITS } from '../limits';
 import type { BusinessDate, DateRange } from '../types';
 
 export type RangePreset =
-  'last7Days' | 'today' | 'yesterday' | 'thisMonth' | 'lastMonth' | 'thisYear' | 'last12Months';
+  | 'last7Days'
+  | 'last90Days'
+  | 'today'
+  | 'yesterday'
+  | 'thisMonth'
+  | 'lastMonth'
+  | 'thisYear'
+  | 'last12Months';
 
 /** A preset follows the current date; a range stays fixed. */
 export type RangeSelection = RangePreset | DateRange;
@@ -31,6 +39,8 @@ export function resolveRange(selection: RangeSelection, today: BusinessDate): Da
   switch (selection) {
     case 'last7Days':
       return { startDate: addDaysToDate(today, -6), endDate: today };
+    case 'last90Days':
+      return { startDate: addDaysToDate(today, -89), endDate: today };
     case 'today':
       return { startDate: today, endDate: today };
     case 'yesterday':
@@ -51,6 +61,15 @@ export function resolveRange(selection: RangeSelection, today: BusinessDate): Da
 
 export function isRangeTooLong(dateRange: DateRange): boolean {
   return countRangeDays(dateRange) > LIMITS.reportRangeDays;
+}
+
+export function assertRangeLength(dateRange: DateRange): void {
+  if (isRangeTooLong(dateRange)) {
+    throw new AppError(
+      'reportRangeTooLong',
+      `Date range is too long: dayCount=${countRangeDays(dateRange)}, limit=${LIMITS.reportRangeDays}`,
+    );
+  }
 }
 
 export function listRangeDates(dateRange: DateRange): BusinessDate[] {

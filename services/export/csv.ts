@@ -63,7 +63,7 @@ export function createCsvFile(name: string, rows: CsvRow[]): CsvFile {
   return { fileName: toFileName(name), content: BYTE_ORDER_MARK + csv };
 }
 
-function toFileName(name: string): string {
+export function toFileName(name: string): string {
   const words = name.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   return Array.from(words.join('-')).slice(0, MAX_FILE_NAME_LENGTH).join('');
 }

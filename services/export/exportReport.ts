@@ -1,21 +1,26 @@
 import type { Report, ReportScope } from '@/domain/api/reports';
+import type { RecordCollection } from '@/domain/customerHistory';
 import { countRangeDays } from '@/domain/dates';
-import type { BusinessDate, DateRange, Invoice } from '@/domain/types';
+import { LIMITS } from '@/domain/limits';
+import type { BusinessDate, CreditNote, DateRange, Invoice } from '@/domain/types';
 import type { DocumentQuery, StoredDocument } from '@/lib/backend/types';
 import { t } from '@/lib/i18n';
 import type { CsvFile } from '@/platform/types';
 
 import { createCsvFile, createHeaderRow, createItemRow, type CsvColumn, type CsvRow } from './csv';
-import { downloadRows, MAX_EXPORT_ROW_COUNT, type DownloadResult } from './pagedDownload';
+import { downloadRows, type DownloadResult } from './pagedDownload';
 import {
+  createCreditNoteColumns,
+  createCreditNoteLineColumns,
   createInvoiceColumns,
-  createInvoiceLineColumns,
+  createLineColumns,
   createPaymentColumns,
   createVoidedInvoiceColumns,
   type ColumnContext,
 } from './recordColumns';
 import { createReportRows } from './reportTables';
 import {
+  createCreditNotesQuery,
   createInvoicesQuery,
   createPaymentsQuery,
   createToursQuery,
@@ -26,6 +31,8 @@ export const EXPORT_KINDS = [
   'report',
   'invoices',
   'invoiceLines',
+  'creditNotes',
+  'creditNoteLines',
   'payments',
   'voidedInvoices',
 ] as const;
@@ -49,7 +56,7 @@ export interface ExportRequest {
 export type ExportResult =
   { status: 'complete'; file: CsvFile } | { status: 'tooLarge' | 'cancelled' };
 
-interface RecordTable<Name extends 'invoices' | 'payments', Item> {
+interface RecordTable<Name extends RecordCollection, Item> {
   query: DocumentQuery<Name>;
   /** The number of matches, where the report counts them. It permits a refusal before any request. */
   documentCount?: number;
@@ -96,7 +103,22 @@ function loadRows(workspace: Workspace, request: ExportRequest): Promise<Downloa
         query: createInvoicesQuery(scope, 'issued'),
         documentCount: report.totals.invoiceCount,
         listItems: (invoice: Invoice) => invoice.lines.map((line) => ({ ...invoice, line })),
-        columns: createInvoiceLineColumns(context),
+        columns: createLineColumns(context),
+      });
+    case 'creditNotes':
+      return loadRecordRows(workspace, request, {
+        query: createCreditNotesQuery(scope),
+        documentCount: report.totals.creditNoteCount,
+        listItems: (creditNote) => [creditNote],
+        columns: createCreditNoteColumns(context),
+      });
+    case 'creditNoteLines':
+      return loadRecordRows(workspace, request, {
+        query: createCreditNotesQuery(scope),
+        documentCount: report.totals.creditNoteCount,
+        listItems: (creditNote: CreditNote) =>
+          creditNote.lines.map((line) => ({ ...creditNote, line })),
+        columns: createCreditNoteLineColumns(context),
       });
     case 'payments':
       return loadRecordRows(workspace, request, {
@@ -138,12 +160,12 @@ async function loadReportRows(
   return { status: 'complete', rows: createReportRows({ scope, report, currency, delegate }) };
 }
 
-async function loadRecordRows<Name extends 'invoices' | 'payments', Item>(
+async function loadRecordRows<Name extends RecordCollection, Item>(
   workspace: Workspace,
   { scope, signal, onProgress }: ExportRequest,
   { query, documentCount = 0, listItems, columns }: RecordTable<Name, Item>,
 ): Promise<DownloadResult<CsvRow>> {
-  if (documentCount > MAX_EXPORT_ROW_COUNT) return { status: 'tooLarge' };
+  if (documentCount > LIMITS.exportRowCount) return { status: 'tooLarge' };
   const result = await downloadRows(workspace, {
     query,
     createRows: (document) => listItems(document).map((item) => createItemRow(columns, item)),

@@ -1,10 +1,9 @@
+import { LIMITS } from '@/domain/limits';
 import type { CollectionName } from '@/domain/types';
 import type { DocumentQuery, PageCursor, QueryFilter, StoredDocument } from '@/lib/backend/types';
 
 import type { Workspace } from '../workspace';
 
-/** A phone holds the whole file in memory while it writes it. */
-export const MAX_EXPORT_ROW_COUNT = 100_000;
 export const EXPORT_PAGE_SIZE = 200;
 
 export type DownloadResult<Row> =
@@ -21,7 +20,7 @@ interface Download<Name extends CollectionName, Row> {
 
 /**
  * Reads every page of `query`, and returns the rows of its documents, oldest document first.
- * It stops when `signal` aborts or the rows exceed `MAX_EXPORT_ROW_COUNT`.
+ * It stops when `signal` aborts or the rows exceed `LIMITS.exportRowCount`.
  */
 export async function downloadRows<Name extends CollectionName, Row>(
   { dependencies, profile }: Workspace,
@@ -45,7 +44,7 @@ export async function downloadRows<Name extends CollectionName, Row>(
       rowsByDocument.push(rows);
       rowCount += rows.length;
     }
-    if (rowCount > MAX_EXPORT_ROW_COUNT) return { status: 'tooLarge' };
+    if (rowCount > LIMITS.exportRowCount) return { status: 'tooLarge' };
 
     const lastDocument = documents.at(-1);
     if (lastDocument) onPage?.(rowCount, lastDocument);

@@ -1,4 +1,4 @@
-import type { EpochMs, Invoice, InvoiceLine, Payment, Product } from '@/domain/types';
+import type { CreditNote, EpochMs, Invoice, Payment, Product } from '@/domain/types';
 import { formatTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
@@ -11,20 +11,16 @@ export interface ColumnContext {
   products: ReadonlyMap<string, Product>;
 }
 
-export interface InvoiceLineItem extends Invoice {
-  line: InvoiceLine;
-}
+type SalesDocument = Invoice | CreditNote;
+
+/** One line, with the fields of its document. */
+type LineItem<Document extends SalesDocument> = Document & { line: Document['lines'][number] };
 
 export function createInvoiceColumns(context: ColumnContext): CsvColumn<Invoice>[] {
   return [
-    ...createDocumentColumns<Invoice>(context, (invoice) => invoice.issuedAt),
-    createColumn(t('reports.columns.taxNumber'), (invoice) => invoice.customerTaxNumber),
-    createColumn(t('reports.columns.posClass'), (invoice) => invoice.posClassName),
+    ...createSalesColumns(context),
     createColumn(t('reports.columns.isOnTour'), (invoice) => formatFlag(invoice.tourId !== null)),
-    createAmountColumn(t('reports.figures.subtotal'), (invoice) => invoice.subtotal),
-    createAmountColumn(t('reports.figures.discount'), (invoice) => invoice.discount),
-    createAmountColumn(t('reports.figures.tax'), (invoice) => invoice.tax),
-    createAmountColumn(t('documents.total'), (invoice) => invoice.total),
+    ...createTotalColumns(),
     createAmountColumn(t('reports.columns.paidAtIssue'), (invoice) => invoice.paidAtIssue),
   ];
 }
@@ -36,9 +32,9 @@ export function createVoidedInvoiceColumns(context: ColumnContext): CsvColumn<In
   ];
 }
 
-export function createInvoiceLineColumns(context: ColumnContext): CsvColumn<InvoiceLineItem>[] {
+export function createLineColumns(context: ColumnContext): CsvColumn<LineItem<SalesDocument>>[] {
   return [
-    ...createDocumentColumns<InvoiceLineItem>(context, (invoice) => invoice.issuedAt),
+    ...createDocumentColumns<SalesDocument>(context, (document) => document.issuedAt),
     createColumn(
       t('reports.columns.sku'),
       ({ line }) => context.products.get(line.productId)?.sku ?? null,
@@ -48,8 +44,24 @@ export function createInvoiceLineColumns(context: ColumnContext): CsvColumn<Invo
     createColumn(t('documents.quantity'), ({ line }) => line.qty),
     createAmountColumn(t('documents.unitPrice'), ({ line }) => line.unitPrice),
     createAmountColumn(t('reports.columns.lineValue'), ({ line }) => line.lineTotal),
-    createColumn(t('reports.columns.discountPct'), (invoice) => invoice.discountPct),
-    createColumn(t('reports.columns.taxRate'), (invoice) => invoice.taxRate),
+    createColumn(t('reports.columns.discountPct'), (document) => document.discountPct),
+    createColumn(t('reports.columns.taxRate'), (document) => document.taxRate),
+  ];
+}
+
+export function createCreditNoteColumns(context: ColumnContext): CsvColumn<CreditNote>[] {
+  return [...createSalesColumns(context), ...createTotalColumns(), ...createReturnColumns()];
+}
+
+export function createCreditNoteLineColumns(
+  context: ColumnContext,
+): CsvColumn<LineItem<CreditNote>>[] {
+  return [
+    ...createLineColumns(context),
+    createColumn(t('reports.columns.condition'), ({ line }) =>
+      t(`returns.conditions.${line.condition}`),
+    ),
+    ...createReturnColumns(),
   ];
 }
 
@@ -65,7 +77,31 @@ export function createPaymentColumns(context: ColumnContext): CsvColumn<Payment>
   ];
 }
 
-function createDocumentColumns<Document extends Invoice | Payment>(
+function createSalesColumns(context: ColumnContext): CsvColumn<SalesDocument>[] {
+  return [
+    ...createDocumentColumns<SalesDocument>(context, (document) => document.issuedAt),
+    createColumn(t('reports.columns.taxNumber'), (document) => document.customerTaxNumber),
+    createColumn(t('reports.columns.posClass'), (document) => document.posClassName),
+  ];
+}
+
+function createTotalColumns(): CsvColumn<SalesDocument>[] {
+  return [
+    createAmountColumn(t('reports.figures.subtotal'), (document) => document.subtotal),
+    createAmountColumn(t('reports.figures.discount'), (document) => document.discount),
+    createAmountColumn(t('reports.figures.tax'), (document) => document.tax),
+    createAmountColumn(t('documents.total'), (document) => document.total),
+  ];
+}
+
+function createReturnColumns(): CsvColumn<CreditNote>[] {
+  return [
+    createColumn(t('documents.invoice'), (creditNote) => creditNote.invoiceNumber),
+    createColumn(t('reports.columns.returnReason'), (creditNote) => creditNote.reason),
+  ];
+}
+
+function createDocumentColumns<Document extends SalesDocument | Payment>(
   { currency, userNames }: ColumnContext,
   getTime: (document: Document) => EpochMs,
 ): CsvColumn<Document>[] {

@@ -1,9 +1,9 @@
 import { lightColors } from '@/theme/colors';
 
-const { primary, text, textMuted, background, divider, danger } = lightColors;
+const { primary, onPrimary, text, textMuted, background, divider, danger } = lightColors;
 
 export const PAGE_STYLES = `
-  @page { size: A4; margin: 15mm; }
+  @page { size: A4; margin: 15mm; @bottom-right { content: counter(page) " / " counter(pages); font: 11px Roboto, sans-serif; color: ${textMuted}; } }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { font: 13px/1.5 -apple-system, Roboto, sans-serif; color: ${text}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
   header { display: flex; justify-content: space-between; gap: 32px; padding-bottom: 20px; border-bottom: 3px solid ${primary}; }
@@ -22,5 +22,14 @@ export const PAGE_STYLES = `
   .lines + .figures { width: 55%; margin: 16px 0 0 auto; }
   .figures td { padding-block: 5px; }
   .emphasized td { padding-block: 10px; background: ${background}; font-size: 17px; font-weight: 700; }
+  .summary { display: flex; gap: 8px; margin-bottom: 24px; }
+  .summary div { flex: 1; padding: 10px 12px; border-radius: 8px; background: ${background}; white-space: nowrap; }
+  .summary div:last-child, .summary div:last-child .muted { background: ${primary}; color: ${onPrimary}; }
+  .entries { font-size: 12px; }
+  .entries td { padding-block: 6px; }
+  .entries td:first-child { white-space: nowrap; }
+  .entries span { margin-right: 6px; }
+  .entries small { display: inline-block; font-size: 11px; }
+  .closing { break-before: avoid; background: ${background}; font-weight: 700; }
   footer { margin-top: 40px; text-align: center; white-space: pre-line; }
 `;

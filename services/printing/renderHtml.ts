@@ -5,40 +5,54 @@ import { html, type Markup } from './html';
 import { PAGE_STYLES } from './pageStyles';
 import type { Party, PrintableDocument, PrintableFigure, PrintableLine } from './printableDocument';
 
+/** The parts of a page that surround its content. */
+interface PageFrame extends Pick<
+  PrintableDocument,
+  'title' | 'stamp' | 'seller' | 'buyerLabel' | 'buyer' | 'footer'
+> {
+  subtitle: string;
+  caption: string;
+}
+
 /** Renders `document` as an A4 page for the print dialog and for a PDF. */
 export function renderHtmlDocument(document: PrintableDocument): HtmlDocument {
+  const content = html`${document.lines.length > 0 ? renderLines(document.lines) : null}
+    <table class="figures">
+      ${document.figures.map(renderFigure)}
+    </table>`;
+  return {
+    fileName: `${document.title} ${document.number}`.replace(/[^\w-]+/g, '-'),
+    html: renderPage({ ...document, subtitle: document.number, caption: document.date }, content),
+  };
+}
+
+export function renderPage(frame: PageFrame, content: Markup): string {
   const page = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <title>${document.number}</title>
+        <title>${frame.subtitle}</title>
         ${{ markup: `<style>${PAGE_STYLES}</style>` }}
       </head>
       <body>
         <header>
-          <div>${renderParty(document.seller)}</div>
+          <div>${renderParty(frame.seller)}</div>
           <div class="number">
-            <h1>${document.title}</h1>
-            <p><b>${document.number}</b></p>
-            <p class="muted">${document.date}</p>
-            ${document.stamp && html`<p class="stamp">${document.stamp}</p>`}
+            <h1>${frame.title}</h1>
+            <p><b>${frame.subtitle}</b></p>
+            <p class="muted">${frame.caption}</p>
+            ${frame.stamp && html`<p class="stamp">${frame.stamp}</p>`}
           </div>
         </header>
         <section class="buyer">
-          <p class="muted">${document.buyerLabel}</p>
-          ${renderParty(document.buyer)}
+          <p class="muted">${frame.buyerLabel}</p>
+          ${renderParty(frame.buyer)}
         </section>
-        ${document.lines.length > 0 ? renderLines(document.lines) : null}
-        <table class="figures">
-          ${document.figures.map(renderFigure)}
-        </table>
-        <footer class="muted" dir="auto">${document.footer}</footer>
+        ${content}
+        <footer class="muted" dir="auto">${frame.footer}</footer>
       </body>
     </html>`;
-  return {
-    fileName: `${document.title} ${document.number}`.replace(/[^\w-]+/g, '-'),
-    html: page.markup,
-  };
+  return page.markup;
 }
 
 function renderParty({ name, details }: Party): Markup {

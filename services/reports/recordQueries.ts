@@ -28,6 +28,18 @@ export function createInvoicesQuery(
   };
 }
 
+/** Omits the credit notes of rejected invoices, which count in no figure. */
+export function createCreditNotesQuery(scope: ReportScope): DocumentQuery<'creditNotes'> {
+  return {
+    collection: 'creditNotes',
+    filters: [['isCounted', '==', true], ...createScopeFilters(scope, 'businessDate')],
+    orderBy: [
+      ['businessDate', 'desc'],
+      ['issuedAt', 'desc'],
+    ],
+  };
+}
+
 export function createPaymentsQuery(scope: ReportScope): DocumentQuery<'payments'> {
   return {
     collection: 'payments',

@@ -5,10 +5,12 @@ import Papa from 'papaparse';
 import type { HeadlessClient } from '@/dev/headless/headlessClient';
 import { insertDocuments } from '@/dev/seed/insertDocuments';
 import { toBusinessDate } from '@/domain/dates';
+import { LIMITS } from '@/domain/limits';
 import { exportReport, type ExportRequest } from '@/services/export/exportReport';
-import { EXPORT_PAGE_SIZE, MAX_EXPORT_ROW_COUNT } from '@/services/export/pagedDownload';
+import { EXPORT_PAGE_SIZE } from '@/services/export/pagedDownload';
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { startTour } from '@/services/sales/tours';
+import { ONE_CARTON } from '@/tests/support/accounts';
 import { addDelegate, addTour, createHandheldFixture, signInClient } from '@/tests/support/company';
 import { createRejectedInvoice } from '@/tests/support/scenarios';
 import { getServerDocument } from '@/tests/support/server';
@@ -145,6 +147,39 @@ describe('exporting records', () => {
     );
   });
 
+  it('writes credit notes with their invoice and reason', async () => {
+    const { handheld, office, invoice } = await createExportFixture();
+    await handheld.returnGoods(invoice.id, ONE_CARTON);
+    await handheld.runSync();
+
+    expect(await exportRecords(office, { kind: 'creditNotes' })).toMatchObject([
+      { Total: '25.88', Invoice: invoice.number, Reason: 'Not needed' },
+    ]);
+  });
+
+  it('writes the condition of each returned line', async () => {
+    const { handheld, office, invoice } = await createExportFixture();
+    await handheld.returnGoods(invoice.id, [
+      ...ONE_CARTON,
+      { lineIndex: 0, qty: 2, condition: 'damaged' },
+    ]);
+    await handheld.runSync();
+
+    expect(await exportRecords(office, { kind: 'creditNoteLines' })).toMatchObject([
+      { Quantity: '1', Condition: 'Sellable' },
+      { Quantity: '2', Condition: 'Damaged' },
+    ]);
+  });
+
+  it('omits the credit note of a rejected invoice', async () => {
+    const fixture = await createExportFixture();
+    const { invoice } = await createRejectedInvoice(fixture);
+    await fixture.handheld.returnGoods(invoice.id, ONE_CARTON);
+    await fixture.handheld.runSync();
+
+    expect(await exportRecords(fixture.office, { kind: 'creditNotes' })).toEqual([]);
+  });
+
   it('writes voided invoices with their reason', async () => {
     const { office } = await createExportFixture();
 
@@ -179,7 +214,7 @@ describe('exporting records', () => {
   it('refuses too many invoices without a request', async () => {
     const { office } = await createExportFixture();
     const report = await office.callFunction('getReport', SCOPE);
-    report.totals.invoiceCount = MAX_EXPORT_ROW_COUNT + 1;
+    report.totals.invoiceCount = LIMITS.exportRowCount + 1;
     office.isOffline = true;
 
     expect(await runExport(office, { report })).toEqual({ status: 'tooLarge' });

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { QueryGate, StaleDataNotice } from '@/components/DataStates';
-import { InvoiceRow, PaymentRow } from '@/components/records/RecordRows';
 import { Card, ErrorState, ItemList, SectionHeader, Skeleton, Text } from '@/components/ui';
-import { isInvoice, type HistoryRecord } from '@/domain/customerHistory';
 import { getErrorCode } from '@/domain/errors';
 import { useWorkspace } from '@/hooks/services';
 import { t } from '@/lib/i18n';
 
 import { useCustomerHistory } from './useCustomerHistory';
+import { HistoryRow } from '../records/HistoryRow';
 
 interface CustomerHistoryListProps {
   customerId: string;
@@ -21,11 +20,16 @@ export function CustomerHistoryList({
   customerId,
   header,
 }: CustomerHistoryListProps): ReactElement {
+  const navigation = useNavigation();
   const { sync } = useWorkspace();
   const history = useCustomerHistory(customerId);
   const nextPageError = history.isFetchNextPageError && (
     <ErrorState errorCode={getErrorCode(history.error)} onRetry={history.fetchNextPage} />
   );
+  const statementAction = {
+    label: t('statement.title'),
+    onPress: () => navigation.navigate('Statement', { customerId }),
+  };
 
   return (
     <ItemList
@@ -34,7 +38,7 @@ export function CustomerHistoryList({
       header={
         <>
           {header}
-          <SectionHeader title={t('customerDetail.history')} />
+          <SectionHeader title={t('customerDetail.history')} action={statementAction} />
           {!nextPageError && <StaleDataNotice query={history} />}
         </>
       }
@@ -50,21 +54,6 @@ export function CustomerHistoryList({
       footer={history.isFetchingNextPage ? <Skeleton rowCount={2} /> : nextPageError}
       onEndReached={nextPageError ? undefined : history.fetchNextPage}
       onRefresh={() => Promise.all([sync.runSync(), history.refetch()])}
-    />
-  );
-}
-
-function HistoryRow({ record }: { record: HistoryRecord }): ReactElement {
-  const navigation = useNavigation();
-  return isInvoice(record) ? (
-    <InvoiceRow
-      invoice={record}
-      onPress={() => navigation.navigate('OfficeInvoice', { invoiceId: record.id })}
-    />
-  ) : (
-    <PaymentRow
-      payment={record}
-      onPress={() => navigation.navigate('OfficePayment', { paymentId: record.id })}
     />
   );
 }

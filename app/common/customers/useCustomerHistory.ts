@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
-
 import { mergeHistory, type HistoryRecord } from '@/domain/customerHistory';
 import { usePagedDocumentsQuery } from '@/hooks/documents';
 
 interface CustomerHistory {
-  /** Newest first; `undefined` until the first page of both collections has loaded. */
+  /** Newest first; `undefined` until the first page of every collection has loaded. */
   data: HistoryRecord[] | undefined;
   error: Error | null;
   isFetchingNextPage: boolean;
@@ -13,33 +11,35 @@ interface CustomerHistory {
   refetch(): Promise<unknown>;
 }
 
-/** A customer's invoices and payments from every delegate, as one paged list. */
+/** A customer's financial records from every delegate, as one paged list. */
 export function useCustomerHistory(customerId: string): CustomerHistory {
-  const invoicesQuery = usePagedDocumentsQuery({
-    collection: 'invoices',
-    filters: [['customerId', '==', customerId]],
-    orderBy: [['issuedAt', 'desc']],
-  });
-  const paymentsQuery = usePagedDocumentsQuery({
-    collection: 'payments',
-    filters: [['customerId', '==', customerId]],
-    orderBy: [['at', 'desc']],
-  });
-  const { data: invoices, hasNextPage: hasMoreInvoices } = invoicesQuery;
-  const { data: payments, hasNextPage: hasMorePayments } = paymentsQuery;
-  const records = useMemo(() => {
-    if (!invoices || !payments) return undefined;
-    // The two records of a cash sale have one time; this order lists the payment as the later one.
-    return mergeHistory([
-      { records: payments, hasNextPage: hasMorePayments },
-      { records: invoices, hasNextPage: hasMoreInvoices },
-    ]);
-  }, [invoices, payments, hasMoreInvoices, hasMorePayments]);
+  // The two records of a cash sale have one time; this order lists the payment as the later one.
+  const queries = [
+    usePagedDocumentsQuery({
+      collection: 'creditNotes',
+      filters: [['customerId', '==', customerId]],
+      orderBy: [['issuedAt', 'desc']],
+    }),
+    usePagedDocumentsQuery({
+      collection: 'payments',
+      filters: [['customerId', '==', customerId]],
+      orderBy: [['at', 'desc']],
+    }),
+    usePagedDocumentsQuery({
+      collection: 'invoices',
+      filters: [['customerId', '==', customerId]],
+      orderBy: [['issuedAt', 'desc']],
+    }),
+    // A query, because the rules refuse to get a document that does not exist.
+    usePagedDocumentsQuery({ collection: 'openingBalances', filters: [['id', '==', customerId]] }),
+  ];
+  const sources = queries.flatMap(({ data, hasNextPage }) =>
+    data ? [{ records: data, hasNextPage }] : [],
+  );
 
-  const queries = [invoicesQuery, paymentsQuery];
   return {
-    data: records,
-    error: invoicesQuery.error ?? paymentsQuery.error,
+    data: sources.length === queries.length ? mergeHistory(sources) : undefined,
+    error: queries.find((query) => query.error)?.error ?? null,
     isFetchingNextPage: queries.some((query) => query.isFetchingNextPage),
     isFetchNextPageError: queries.some((query) => query.isFetchNextPageError),
     fetchNextPage() {

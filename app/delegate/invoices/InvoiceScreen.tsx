@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
+import { InvoiceCreditNotes } from '@/app/common/records/InvoiceCreditNotes';
 import type { ScreenProps } from '@/app/navigation/types';
 import { InvoiceDetails } from '@/components/records/InvoiceDetails';
 import { Button, ButtonRow, EmptyState, HeaderAction, Screen, StackHeader } from '@/components/ui';
@@ -12,6 +13,7 @@ import { useToday } from '@/hooks/useToday';
 import { t } from '@/lib/i18n';
 
 import { RetryInvoiceButton } from './RetryInvoiceButton';
+import { ReturnActions } from './ReturnActions';
 import { VoidSheet } from './VoidSheet';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { FinishVisitButton } from '../visit/FinishVisitButton';
@@ -20,6 +22,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
   const { invoiceId, isNew } = route.params;
   const today = useToday();
   const invoice = useProjection((projection) => projection.invoices.get(invoiceId));
+  const creditNotes = useProjection((projection) => projection.creditNotes);
   const paidAmount = useProjection(({ payments }) =>
     sumBy(findInvoicePayments(payments.values(), invoiceId), (payment) => payment.amount),
   );
@@ -73,7 +76,14 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
 
   return (
     <Screen header={header} footer={footer}>
-      <InvoiceDetails invoice={invoice} paidAmount={paidAmount} />
+      <InvoiceDetails
+        invoice={invoice}
+        paidAmount={paidAmount}
+        actions={<ReturnActions invoice={invoice} />}
+      />
+      <InvoiceCreditNotes
+        creditNotes={invoice.creditNoteIds.flatMap((id) => creditNotes.get(id) ?? [])}
+      />
       {openSheet === 'payment' && (
         <PaymentSheet
           target={invoice}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InvoiceRow, PaymentRow } from '@/components/records/RecordRows';
+import { HistoryRow } from '@/app/common/records/HistoryRow';
 import { Card, SectionHeader, Text } from '@/components/ui';
+import { sortHistory } from '@/domain/customerHistory';
 import { useProjection } from '@/hooks/delegateRecords';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/theme';
@@ -13,36 +13,23 @@ const MAX_RECORD_COUNT = 20;
 
 export function RecentActivity({ customerId }: { customerId: string }): ReactElement {
   const navigation = useNavigation();
-  const { invoices, payments } = useProjection((projection) => projection);
-  const customerRecords = [...payments.values(), ...invoices.values()].filter(
-    (record) => record.customerId === customerId,
+  const { invoices, payments, creditNotes } = useProjection((projection) => projection);
+  const records = sortHistory(
+    [...creditNotes.values(), ...payments.values(), ...invoices.values()].filter(
+      (record) => record.customerId === customerId,
+    ),
   );
-  const records = orderBy(
-    customerRecords,
-    [(record) => ('issuedAt' in record ? record.issuedAt : record.at)],
-    ['desc'],
-  );
+  const statementAction = {
+    label: t('statement.title'),
+    onPress: () => navigation.navigate('Statement', { customerId }),
+  };
 
   return (
     <View style={styles.list}>
-      <SectionHeader title={t('visit.recentActivity')} />
-      {records
-        .slice(0, MAX_RECORD_COUNT)
-        .map((record) =>
-          'issuedAt' in record ? (
-            <InvoiceRow
-              key={record.id}
-              invoice={record}
-              onPress={() => navigation.navigate('Invoice', { invoiceId: record.id })}
-            />
-          ) : (
-            <PaymentRow
-              key={record.id}
-              payment={record}
-              onPress={() => navigation.navigate('Receipt', { paymentId: record.id })}
-            />
-          ),
-        )}
+      <SectionHeader title={t('visit.recentActivity')} action={statementAction} />
+      {records.slice(0, MAX_RECORD_COUNT).map((record) => (
+        <HistoryRow key={record.id} record={record} />
+      ))}
       {records.length === 0 && (
         <Card>
           <Text color="textMuted" isCentered>

@@ -17,7 +17,8 @@ import { RecordLinks } from './records/RecordLinks';
 import { TopProductsCard } from './TopProductsCard';
 import { TotalsCard } from './TotalsCard';
 
-const HEADLINE_FIGURES: FigureName[] = ['sales', 'collected', 'outstanding'];
+const SALES_FIGURES: FigureName[] = ['sales', 'returns', 'netSales'];
+const COLLECTION_FIGURES: FigureName[] = ['collected', 'outstanding'];
 const ACTIVITY_FIGURES: FigureName[] = ['tourCount', 'visitedCount', 'skippedCount', 'missedCount'];
 
 interface ReportSectionsProps {
@@ -25,6 +26,7 @@ interface ReportSectionsProps {
   report: Report;
   onSelectRange(dateRange: DateRange): void;
   onSelectDelegate(delegateId: string): void;
+  onShowReceivables(): void;
 }
 
 /** A period report leads with its charts, and a delegate's report with the work done. */
@@ -33,11 +35,15 @@ export function ReportSections({
   report,
   onSelectRange,
   onSelectDelegate,
+  onShowReceivables,
 }: ReportSectionsProps): ReactElement {
   const navigation = useNavigation();
   const { totals } = report;
   const headline = (
-    <FigureStrip figures={HEADLINE_FIGURES.map((name) => formatFigure(totals, name))} />
+    <>
+      <FigureStrip figures={SALES_FIGURES.map((name) => formatFigure(totals, name))} />
+      <FigureStrip figures={COLLECTION_FIGURES.map((name) => formatFigure(totals, name))} />
+    </>
   );
   const activity = (
     <FigureStrip figures={ACTIVITY_FIGURES.map((name) => formatFigure(totals, name))} />
@@ -77,7 +83,7 @@ export function ReportSections({
     <>
       {headline}
       {salesAnalysis}
-      <CustomerDebtCard />
+      <CustomerDebtCard onPress={onShowReceivables} />
       <SectionHeader title={t('reports.records.title')} />
       <RecordLinks scope={scope} totals={totals} />
       <SectionHeader title={t('reports.activity')} />

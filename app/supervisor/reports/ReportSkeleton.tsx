@@ -5,21 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Skeleton } from '@/components/ui';
 import { radius, spacing, useColors } from '@/theme';
 
+const STRIP_FIGURE_COUNTS = [3, 2];
 const BAR_HEIGHTS = [70, 100, 85, 130, 110, 40, 75];
 
-/** The loading state, in the shape of the figure strip, the bar chart and the rows below them. */
+/** The loading state, in the shape of the figure strips, the bar chart and the rows below them. */
 export function ReportSkeleton(): ReactElement {
   const fill = { backgroundColor: useColors().surfaceVariant };
   return (
     <>
-      <Card style={styles.row}>
-        {range(3).map((index) => (
-          <View key={index} style={styles.figure}>
-            <View style={[styles.value, fill]} />
-            <View style={[styles.label, fill]} />
-          </View>
-        ))}
-      </Card>
+      {STRIP_FIGURE_COUNTS.map((figureCount) => (
+        <Card key={figureCount} style={styles.row}>
+          {range(figureCount).map((index) => (
+            <View key={index} style={styles.figure}>
+              <View style={[styles.value, fill]} />
+              <View style={[styles.label, fill]} />
+            </View>
+          ))}
+        </Card>
+      ))}
       <Card>
         <View style={[styles.label, fill]} />
         <View style={styles.row}>

@@ -12,6 +12,7 @@ import { ReportCard } from './ReportCard';
 /** Each group lists the inputs of its `result`. */
 const FIGURE_GROUPS: { inputs: FigureName[]; result: FigureName }[] = [
   { inputs: ['invoiceCount', 'subtotal', 'discount', 'tax'], result: 'sales' },
+  { inputs: ['returns'], result: 'netSales' },
   { inputs: ['collected'], result: 'outstanding' },
 ];
 

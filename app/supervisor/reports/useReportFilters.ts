@@ -6,10 +6,9 @@ import type { DateRange } from '@/domain/types';
 import { useDelegates } from '@/hooks/users';
 import { useToday } from '@/hooks/useToday';
 
-export const REPORT_VIEWS = ['period', 'delegate'] as const;
-type ReportView = (typeof REPORT_VIEWS)[number];
+import type { ReportView } from './reportViews';
 
-interface ReportFilters {
+export interface ReportFilters {
   view: ReportView;
   rangeSelection: RangeSelection;
   dateRange: DateRange;
@@ -29,7 +28,7 @@ export function useReportFilters(): ReportFilters {
   const delegates = useDelegates();
 
   function getScope(): ReportScope | null {
-    if (view === 'period') return { ...dateRange, delegateId: null };
+    if (view !== 'delegate') return { ...dateRange, delegateId: null };
     const defaultDelegate = delegates.find((delegate) => delegate.active) ?? delegates[0];
     const delegateId = selectedDelegateId ?? defaultDelegate?.id;
     return delegateId ? { ...dateRange, delegateId } : null;

@@ -1,7 +1,4 @@
 import type { PosClassSales, RankedProduct, ReportScope } from '@/domain/api/reports';
-import { countRangeDays } from '@/domain/dates';
-import { AppError } from '@/domain/errors';
-import { LIMITS } from '@/domain/limits';
 import {
   listDaySales,
   listTopProducts,
@@ -9,7 +6,7 @@ import {
   rankDelegates,
   rankPosClasses,
 } from '@/domain/reports/aggregation';
-import { isRangeTooLong, listSummarySources } from '@/domain/reports/ranges';
+import { assertRangeLength, listSummarySources } from '@/domain/reports/ranges';
 import { reportScopeSchema } from '@/domain/schemas/reports';
 import { OFFICE_ROLES, type Summary, type SummaryDocument, type User } from '@/domain/types';
 
@@ -26,13 +23,7 @@ export const getReport = defineCallable<'getReport'>({
   roles: OFFICE_ROLES,
   schema: reportScopeSchema,
   async handleRequest(scope, { companyId }) {
-    if (isRangeTooLong(scope)) {
-      throw new AppError(
-        'reportRangeTooLong',
-        `Report range is too long: dayCount=${countRangeDays(scope)}, limit=${LIMITS.reportRangeDays}`,
-      );
-    }
-
+    assertRangeLength(scope);
     const [users, documents] = await Promise.all([
       loadUsers(companyId, scope),
       loadSummaryDocuments(companyId, scope),

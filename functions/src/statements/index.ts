@@ -1,1 +1,1 @@
-export {};
+export { getStatement } from './getStatement';

@@ -14,6 +14,8 @@ const EXPORT_ICONS: Record<ExportKind, IconName> = {
   report: 'bar-chart-2',
   invoices: 'file-text',
   invoiceLines: 'list',
+  creditNotes: 'rotate-ccw',
+  creditNoteLines: 'package',
   payments: 'arrow-down-left',
   voidedInvoices: 'slash',
 };

@@ -2,12 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { Report, ReportScope } from '@/domain/api/reports';
 import { getErrorCode } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
 import { usePlatform, useWorkspace } from '@/hooks/services';
 import { useAction, type Action } from '@/hooks/useAction';
 import { formatNumber } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { exportReport, type ExportKind, type ExportProgress } from '@/services/export/exportReport';
-import { MAX_EXPORT_ROW_COUNT } from '@/services/export/pagedDownload';
 
 const INITIAL_PROGRESS: ExportProgress = { rowCount: 0, fraction: 0 };
 
@@ -45,7 +45,7 @@ export function useReportExport(
       onShared();
     } else if (result.status === 'tooLarge') {
       setErrorMessage(
-        t('reports.export.tooLarge', { maxRowCount: formatNumber(MAX_EXPORT_ROW_COUNT) }),
+        t('reports.export.tooLarge', { maxRowCount: formatNumber(LIMITS.exportRowCount) }),
       );
     }
   }

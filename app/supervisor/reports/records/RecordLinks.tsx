@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconCircle, ListRow } from '@/components/ui';
 import type { ReportScope } from '@/domain/api/reports';
 import type { MinorUnits, SummaryTotals } from '@/domain/types';
-import { formatAmount, joinDetails } from '@/lib/format';
+import { formatAmount, formatNumber, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { formatInvoiceCount } from '@/lib/reportText';
 import { spacing } from '@/theme';
@@ -26,6 +26,14 @@ export function RecordLinks({
       kind: 'invoices',
       description: formatInvoiceCount(totals.invoiceCount),
       amount: totals.sales,
+    },
+    {
+      kind: 'creditNotes',
+      description: t('reports.creditNoteCount', {
+        count: totals.creditNoteCount,
+        formattedCount: formatNumber(totals.creditNoteCount),
+      }),
+      amount: totals.returns,
     },
     { kind: 'payments', description: t('reports.figures.collected'), amount: totals.collected },
     {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { InvoiceRow, PaymentRow } from '@/components/records/RecordRows';
+import { CreditNoteRow, InvoiceRow, PaymentRow } from '@/components/records/RecordRows';
 import { ListScreen, StackHeader } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import {
+  createCreditNotesQuery,
   createInvoicesQuery,
   createPaymentsQuery,
   createToursQuery,
@@ -35,6 +36,22 @@ export function ReportRecordsScreen({
                 invoice={invoice}
                 showsCustomer
                 onPress={() => navigation.navigate('OfficeInvoice', { invoiceId: invoice.id })}
+              />
+            )}
+          />
+        );
+      case 'creditNotes':
+        return (
+          <PagedRecordList
+            kind={kind}
+            query={createCreditNotesQuery(scope)}
+            renderItem={(creditNote) => (
+              <CreditNoteRow
+                creditNote={creditNote}
+                showsCustomer
+                onPress={() =>
+                  navigation.navigate('OfficeCreditNote', { creditNoteId: creditNote.id })
+                }
               />
             )}
           />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { TourStateBadge } from '@/components/tours/TourStateBadge';
@@ -7,7 +8,8 @@ import type { Tour } from '@/domain/types';
 import { formatAmount, formatDay, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
-export function ReportTourRow({ tour, onPress }: { tour: Tour; onPress?(): void }): ReactElement {
+export function ReportTourRow({ tour }: { tour: Tour }): ReactElement {
+  const navigation = useNavigation();
   const visitProgress = t('reports.visitProgress', {
     doneCount: countDoneVisits(tour),
     visitCount: tour.visits.length,
@@ -18,7 +20,7 @@ export function ReportTourRow({ tour, onPress }: { tour: Tour; onPress?(): void 
       subtitle={joinDetails(formatDay(tour.date), visitProgress)}
       value={formatAmount(tour.salesTotal)}
       trailing={<TourStateBadge state={tour.state} />}
-      onPress={onPress}
+      onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}
     />
   );
 }

@@ -1,11 +1,13 @@
+import { RECORD_ICONS } from '@/components/records/RecordRows';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/theme';
 
-export type RecordKind = 'invoices' | 'payments' | 'voidedInvoices' | 'tours';
+export type RecordKind = 'invoices' | 'creditNotes' | 'payments' | 'voidedInvoices' | 'tours';
 
 export const RECORD_APPEARANCES: Record<RecordKind, { icon: IconName; tone: Tone }> = {
-  invoices: { icon: 'file-text', tone: 'info' },
-  payments: { icon: 'arrow-down-left', tone: 'success' },
-  voidedInvoices: { icon: 'slash', tone: 'textMuted' },
+  invoices: RECORD_ICONS.invoice,
+  creditNotes: RECORD_ICONS.creditNote,
+  payments: RECORD_ICONS.payment,
+  voidedInvoices: RECORD_ICONS.void,
   tours: { icon: 'truck', tone: 'accent' },
 };

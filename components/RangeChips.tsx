@@ -15,23 +15,32 @@ import { getErrorCodeText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/theme';
 
-const CHIP_PRESETS: RangePreset[] = ['last7Days', 'today', 'thisMonth'];
-const SHEET_PRESETS: RangePreset[] = ['yesterday', 'lastMonth', 'thisYear', 'last12Months'];
-const SHEET_OPTIONS: Option<RangePreset | 'calendar'>[] = [
-  ...SHEET_PRESETS.map((value) => ({ value, label: t(`reports.presets.${value}`) })),
-  { value: 'calendar', label: t('reports.chooseDates') },
-];
+export interface RangePresets {
+  chips: RangePreset[];
+  /** Offered with the calendar, in the sheet that the last chip opens. */
+  sheet: RangePreset[];
+}
 
 interface RangeChipsProps {
+  presets: RangePresets;
   selection: RangeSelection;
   /** The dates that `selection` covers. */
   dateRange: DateRange;
   onChange(selection: RangeSelection): void;
 }
 
-export function RangeChips({ selection, dateRange, onChange }: RangeChipsProps): ReactElement {
+export function RangeChips({
+  presets,
+  selection,
+  dateRange,
+  onChange,
+}: RangeChipsProps): ReactElement {
   const [openPicker, setOpenPicker] = useState<'presets' | 'calendar' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
+  const sheetOptions: Option<RangePreset | 'calendar'>[] = [
+    ...presets.sheet.map((value) => ({ value, label: t(`reports.presets.${value}`) })),
+    { value: 'calendar', label: t('reports.chooseDates') },
+  ];
 
   function selectDates(selectedRange: DateRange): void {
     if (isRangeTooLong(selectedRange)) {
@@ -44,7 +53,7 @@ export function RangeChips({ selection, dateRange, onChange }: RangeChipsProps):
   return (
     <View style={styles.container}>
       <ChipBar>
-        {CHIP_PRESETS.map((preset) => (
+        {presets.chips.map((preset) => (
           <Chip
             key={preset}
             label={t(`reports.presets.${preset}`)}
@@ -54,14 +63,14 @@ export function RangeChips({ selection, dateRange, onChange }: RangeChipsProps):
         ))}
         <Chip
           label={t('reports.customRange')}
-          isSelected={CHIP_PRESETS.every((preset) => preset !== selection)}
+          isSelected={presets.chips.every((preset) => preset !== selection)}
           onPress={() => setOpenPicker('presets')}
         />
       </ChipBar>
       {openPicker === 'presets' && (
         <OptionSheet
           title={t('common.datePicker.selectRange')}
-          options={SHEET_OPTIONS}
+          options={sheetOptions}
           value={typeof selection === 'string' ? selection : 'calendar'}
           onChange={(value) => (value === 'calendar' ? setOpenPicker('calendar') : onChange(value))}
           onClose={closePicker}
