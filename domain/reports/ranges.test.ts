@@ -3,6 +3,7 @@ import { isRangeTooLong, listSummarySources, resolveRange } from './ranges';
 describe('resolveRange', () => {
   it.each([
     ['last7Days', '2024-02-24', '2024-03-01'],
+    ['last90Days', '2023-12-03', '2024-03-01'],
     ['today', '2024-03-01', '2024-03-01'],
     ['yesterday', '2024-02-29', '2024-02-29'],
     ['thisMonth', '2024-03-01', '2024-03-01'],

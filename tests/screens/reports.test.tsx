@@ -7,6 +7,7 @@ import { toBusinessDate } from '@/domain/dates';
 import { formatDay } from '@/lib/format';
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { startTour } from '@/services/sales/tours';
+import { createReturnFixture } from '@/tests/support/accounts';
 import {
   addDelegate,
   addTour,
@@ -177,18 +178,54 @@ describe('the records behind a report', () => {
   });
 });
 
+describe('a report with a return', () => {
+  it('subtracts it from net sales and outstanding, but not from sales', async () => {
+    await openReports(await createReturnFixture());
+
+    for (const label of [
+      'Sales: 103.50',
+      'Returns: 25.88',
+      'Net sales: 77.62',
+      'Outstanding: 77.62',
+    ])
+      expect(screen.getAllByLabelText(label)[0]).toBeOnTheScreen();
+  });
+
+  it('opens its credit note', async () => {
+    await openReports(await createReturnFixture());
+    await pressButton(/^Credit notes/);
+
+    await pressButton(/Palm Grocery/);
+
+    expect(await screen.findByLabelText('Credit: 25.88 SAR')).toBeOnTheScreen();
+  });
+});
+
 describe('the per-delegate report', () => {
-  it("opens from the ranking, and lists the delegate's tours", async () => {
+  async function openReportWithTour() {
     const fixture = await createSalesFixture();
     const tour = await addTour(fixture);
     await fixture.handheld.runSync();
     await startTour(fixture.handheld.delegateWorkspace, tour.id);
     await fixture.handheld.runSync();
     await openReports(fixture);
+  }
+
+  it("opens from the ranking, and lists the delegate's tours", async () => {
+    await openReportWithTour();
 
     await pressButton(/Delegate 1/);
 
     expect(await screen.findByText('North Market')).toBeOnTheScreen();
+  });
+
+  it("opens a tour's stops", async () => {
+    await openReportWithTour();
+    await pressButton(/Delegate 1/);
+
+    await pressButton(/North Market/);
+
+    expect(await screen.findByText('Station Café')).toBeOnTheScreen();
   });
 
   it('shows the figures of the chosen delegate', async () => {

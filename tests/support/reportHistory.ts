@@ -21,7 +21,7 @@ export const HISTORY_DATES = [
   '2024-03-01',
 ];
 
-interface GeneratedSale {
+export interface GeneratedSale {
   customerIndex: number;
   qty: number;
   terms: 'cash' | 'credit';
@@ -34,7 +34,7 @@ interface GeneratedSale {
 /** The sales of one delegate on each of `HISTORY_DATES`. */
 type DelegateHistory = GeneratedSale[][];
 
-const saleArbitrary: fc.Arbitrary<GeneratedSale> = fc.record({
+export const saleArbitrary: fc.Arbitrary<GeneratedSale> = fc.record({
   customerIndex: fc.nat(1),
   qty: fc.integer({ min: 1, max: 20_000 }).map((thousandths) => thousandths / 1_000),
   terms: fc.constantFrom('cash', 'credit'),
@@ -83,7 +83,7 @@ export async function postHistories(histories: DelegateHistory[]) {
   return { companyId, office, delegateIds };
 }
 
-interface SaleContext {
+export interface SaleContext {
   office: HeadlessClient;
   handheld: HeadlessClient;
   customerIds: string[];
@@ -101,7 +101,8 @@ async function postHistory(history: DelegateHistory, context: SaleContext) {
   await context.handheld.runSync();
 }
 
-async function recordSale(sale: GeneratedSale, context: SaleContext) {
+/** Returns the invoice's id. */
+export async function recordSale(sale: GeneratedSale, context: SaleContext) {
   const { qty, terms, paymentAmount, voiding, review } = sale;
   const { office, handheld, sharedProductId, ownProductId } = context;
   const customerId = context.customerIds[sale.customerIndex];
@@ -128,6 +129,7 @@ async function recordSale(sale: GeneratedSale, context: SaleContext) {
       isMoneyReturned,
     });
   }
+  return invoiceId;
 }
 
 async function syncWithInactiveProduct(handheld: HeadlessClient, productId: string) {
