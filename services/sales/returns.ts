@@ -1,3 +1,4 @@
+import { isInvoiceCounted } from '@/domain/invoices';
 import { calculateCredit, canReturnGoods } from '@/domain/creditNotes';
 import { assertLineCount } from '@/domain/drafts';
 import { AppError } from '@/domain/errors';
@@ -33,7 +34,7 @@ export function issueCreditNote(
       id: creditNoteId,
       number: getNextNumber('creditNote'),
       reason,
-      ...copyCustomerDetails(workspace, target, -calculation.total),
+      ...copyCustomerDetails(workspace, target, isInvoiceCounted(invoice) ? -calculation.total : 0),
       ...calculation,
     };
     return { type: 'issueCreditNote', payload: { creditNote } };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FormError } from '@/components/form';
-import { ReasonField } from '@/components/form/ReasonField';
+import { ReasonField } from '@/components/form';
 import { Button, Sheet, showToast, Text } from '@/components/ui';
 import { paymentReversalSchema } from '@/domain/schemas/officePosting';
 import type { Payment } from '@/domain/types';

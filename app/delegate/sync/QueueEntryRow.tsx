@@ -60,13 +60,13 @@ export function QueueEntryRow({ operation }: { operation: Operation | null }): R
     );
   }
   if (operation.type === 'issueCreditNote') {
-    const { number, customerName, total } = operation.payload.creditNote;
+    const { id, number, customerName, total } = operation.payload.creditNote;
     return (
       <ListRow
         leading={<IconCircle icon="rotate-ccw" tone="warning" />}
         title={number}
         subtitle={joinDetails(customerName, time)}
-        value={formatAmount(-total)}
+        value={formatAmount(-total)} onPress={() => navigation.navigate('CreditNote', { creditNoteId: id })}
       />
     );
   }
