@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { MissingSettingsScreen } from '@/app/common/FallbackScreens';
 import { createNativeFirebaseClient } from '@/lib/backend/createNativeFirebaseClient';
 import { findMissingSettings, OPTIONAL_SETTING_NAME, readSettings } from '@/lib/settings';
+import { androidBluetooth } from '@/platform/native/bluetooth';
 import { startCrashReports } from '@/platform/native/crashReports';
 import { createNativeAdapters } from '@/platform/native/createNativeAdapters';
 
@@ -22,7 +23,8 @@ function createRootElement(): ReactElement {
     projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
   });
-  return createElement(App, { firebase, platform: createNativeAdapters(reportError) });
+  const platform = createNativeAdapters(reportError, androidBluetooth);
+  return createElement(App, { firebase, platform });
 }
 
 const rootElement = createRootElement();

@@ -9,6 +9,7 @@ const NATIVE_PACKAGES = [
   'standard-navigation',
   '@expo',
   '@shopify/flash-list',
+  '@shopify/react-native-skia',
   'color',
   'gifted-charts-core',
   'react-error-boundary',
@@ -44,7 +45,10 @@ module.exports = {
       ],
       resolver: '<rootDir>/tests/support/jest/nativeResolver.js',
       setupFiles: [...nativePreset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/jest/nativeSetup.js'],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/jest/nativeSetup.js',
+        '@shopify/react-native-skia/jestSetup.js',
+      ],
     },
   ],
 };

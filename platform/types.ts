@@ -1,3 +1,5 @@
+import type { CameraAdapter, ReceiptPrinterAdapter } from './hardwareTypes';
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -38,4 +40,8 @@ export interface PlatformAdapters {
   shareCsv(file: CsvFile): Promise<void>;
   /** Resolves to `null` when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  openAppSettings(): Promise<void>;
+  camera: CameraAdapter;
+  /** `null` on a platform that cannot reach ordinary Bluetooth printers. */
+  receiptPrinter: ReceiptPrinterAdapter | null;
 }
