@@ -20,6 +20,7 @@ type CommonParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Account: undefined;
   ChangePassword: undefined;
+  Printer: undefined;
 };
 
 export type StackParams = CommonParams &

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { t } from '@/lib/i18n';
@@ -23,6 +23,11 @@ interface SearchFieldProps {
   placeholder: string;
   /** Debounced, so that typing never waits for a list to render. */
   onSearch(query: string): void;
+  /**
+   * Receives the text on Enter, which a keyboard-wedge scanner sends after each code. Returning
+   * true consumes the text: the field clears and keeps its focus for the next code.
+   */
+  onSubmit?(text: string): boolean;
   trailing?: ReactNode;
   backgroundColor?: ColorName;
 }
@@ -30,6 +35,7 @@ interface SearchFieldProps {
 export function SearchField({
   placeholder,
   onSearch,
+  onSubmit,
   trailing,
   backgroundColor = 'surface',
 }: SearchFieldProps): ReactElement {
@@ -42,6 +48,13 @@ export function SearchField({
     notifySearch(newText);
   }
 
+  function submitText(submittedText: string): void {
+    // A scanner that ends a code with CR LF submits a second time, with no text.
+    if (onSubmit && submittedText === '') return;
+    if (onSubmit?.(submittedText)) changeText('');
+    else Keyboard.dismiss();
+  }
+
   return (
     <View style={[styles.field, { backgroundColor: colors[backgroundColor] }]}>
       <Icon name="search" />
@@ -50,6 +63,10 @@ export function SearchField({
         aria-label={placeholder}
         value={text}
         onChangeText={changeText}
+        // The event has the whole code even when a scanner types faster than `text` renders.
+        onSubmitEditing={(event) => submitText(event.nativeEvent.text.trim())}
+        // The equivalent of submitBehavior="submit" that react-native-web also implements.
+        blurOnSubmit={false}
         placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}

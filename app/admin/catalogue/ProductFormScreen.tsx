@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { DecimalField, DiscardGuard, SwitchField, TextField, SaveActions } from '@/components/form';
+import { BarcodeField } from '@/components/scanning/BarcodeField';
 import { Screen, showToast, StackHeader } from '@/components/ui';
 import { toDecimalString } from '@/domain/money';
 import { productFieldsSchema } from '@/domain/schemas/catalogue';
@@ -67,14 +68,7 @@ export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductFor
         suffix={currency}
         {...form.getNextFieldProps('barcode')}
       />
-      <TextField
-        control={form.control}
-        name="barcode"
-        label={t('productForm.barcode')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <BarcodeField control={form.control} name="barcode" label={t('productForm.barcode')} />
       <SwitchField
         control={form.control}
         name="active"

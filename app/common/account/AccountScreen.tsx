@@ -25,6 +25,11 @@ const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({
   value,
   label: t(`account.appearances.${value}`),
 }));
+const PRINTER_LINK: AccountLink = {
+  screenName: 'Printer',
+  icon: 'printer',
+  title: t('printer.title'),
+};
 const PASSWORD_LINK: AccountLink = {
   screenName: 'ChangePassword',
   icon: 'lock',
@@ -33,9 +38,10 @@ const PASSWORD_LINK: AccountLink = {
 
 export function AccountScreen({ links }: { links: AccountLink[] }): ReactElement {
   const navigation = useNavigation();
-  const { preferences } = useServices();
+  const { platform, preferences } = useServices();
   const appearance = useStore(preferences, (state) => state.appearance);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const printerLinks = platform.receiptPrinter ? [PRINTER_LINK] : [];
 
   return (
     <Screen header={<StackHeader title={t('common.account')} />}>
@@ -47,7 +53,7 @@ export function AccountScreen({ links }: { links: AccountLink[] }): ReactElement
         onChange={(value) => preferences.setState({ appearance: value })}
       />
       <SectionHeader title={t('account.settings')} />
-      {[...links, PASSWORD_LINK].map(({ screenName, icon, title }) => (
+      {[...links, ...printerLinks, PASSWORD_LINK].map(({ screenName, icon, title }) => (
         <ListRow
           key={screenName}
           leading={<IconCircle icon={icon} />}

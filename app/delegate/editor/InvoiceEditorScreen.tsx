@@ -1,13 +1,15 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { Dialog, HeaderAction, ListScreen, SearchField, StackHeader } from '@/components/ui';
+import { ProductSearchField } from '@/components/scanning/ProductSearchField';
+import { Chip, ChipBar, Dialog, HeaderAction, ListScreen, StackHeader } from '@/components/ui';
 import { useDrafts } from '@/hooks/delegateRecords';
 import { useReplica } from '@/hooks/replica';
 import { useDelegateWorkspace } from '@/hooks/services';
 import { useAction } from '@/hooks/useAction';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { addDraftUnit } from '@/services/sales/addDraftUnit';
 
 import { ProductFilterChips } from './ProductFilterChips';
 import { ProductList } from './ProductList';
@@ -19,7 +21,7 @@ export function InvoiceEditorScreen({
   route,
 }: ScreenProps<'InvoiceEditor'>): ReactElement {
   const target = route.params;
-  const { drafts } = useDelegateWorkspace().delegate;
+  const workspace = useDelegateWorkspace();
   const customerName = useReplica((replica) => replica.customers.get(target.customerId)?.name);
   // Only the count is selected here, so changing a quantity renders just its row and the totals.
   const lineCount = useDrafts((draftsById) => draftsById[target.draftId]?.lines.length ?? 0);
@@ -29,7 +31,7 @@ export function InvoiceEditorScreen({
   const showAllProducts = useCallback(() => setFilter('all'), []);
 
   const deleteAction = useAction(async () => {
-    await drafts.removeDrafts([target.draftId]);
+    await workspace.delegate.drafts.removeDrafts([target.draftId]);
     setIsDeleteOpen(false);
     navigation.goBack();
   });
@@ -58,8 +60,24 @@ export function InvoiceEditorScreen({
       }
       toolbar={
         <>
-          <SearchField placeholder={t('editor.search')} onSearch={searchProducts} />
-          <ProductFilterChips filter={filter} lineCount={lineCount} onChange={setFilter} />
+          <ProductSearchField
+            placeholder={t('editor.search')}
+            onSearch={searchProducts}
+            onAddUnit={(product) => addDraftUnit(workspace, target, product)}
+          />
+          <ChipBar>
+            <Chip label={t('common.all')} isSelected={filter === 'all'} onPress={showAllProducts} />
+            <Chip
+              label={t('editor.boughtBefore')}
+              isSelected={filter === 'boughtBefore'}
+              onPress={() => setFilter('boughtBefore')}
+            />
+            <Chip
+              label={t('editor.onInvoice', { count: lineCount })}
+              isSelected={filter === 'onInvoice'}
+              onPress={() => setFilter('onInvoice')}
+            />
+          </ChipBar>
         </>
       }
       footer={
