@@ -2,13 +2,11 @@ import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 
-import { App } from '@/app/App';
-import { createFirebaseClient } from '@/lib/backend/firebaseClient';
-
-import { browserAdapters } from './browserAdapters';
+import { browserAdapters, simulatedPrinter } from './browserAdapters';
 import { PhoneFrame } from './PhoneFrame';
 import { installAirplaneMode } from './simulatedDevice';
 import { connectEmulators, getEmulatorOptions } from '../emulators/connect';
+import { PaperOverlay } from '../hardware/PaperOverlay';
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -19,7 +17,12 @@ function createRootElement(): ReactElement {
     initializeApp(getEmulatorOptions()),
     browserLocalPersistence,
   );
-  return <App firebase={connectEmulators(firebase)} platform={browserAdapters} />;
+  return (
+    <>
+      <App firebase={connectEmulators(firebase)} platform={browserAdapters} />
+      <PaperOverlay paper={simulatedPrinter.paper} />
+    </>
+  );
 }
 
 const rootElement = createRootElement();

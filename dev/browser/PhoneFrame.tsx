@@ -3,6 +3,7 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { darkColors } from '@/theme/colors';
 
 import { DEV_LOGINS, DEV_PASSWORD } from '../logins';
+import { HardwareControls } from './HardwareControls';
 import {
   AIRPLANE_MODE_KEY,
   HARDWARE_ID_KEY,
@@ -35,6 +36,7 @@ export function PhoneFrame(): ReactElement {
             onChange={(event) => localStorage.setItem(HARDWARE_ID_KEY, event.target.value)}
           />
         </label>
+        <HardwareControls />
         <button onClick={() => setLaunchCount(launchCount + 1)}>Restart the app</button>
         <h2>Test logins</h2>
         {Object.values(DEV_LOGINS).map((email) => (

@@ -7,9 +7,16 @@ import type {
   PickedFile,
   PlatformAdapters,
 } from '@/platform/types';
+import { once } from 'es-toolkit';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { reportToConsole } from '../reportToConsole';
-import { readHardwareId } from './simulatedDevice';
+import { createSimulatedCamera } from '../hardware/simulatedCamera';
+import { createSimulatedPrinter } from '../hardware/simulatedPrinter';
+import { loadBrowserRasterizer } from './loadBrowserRasterizer';
+import { hardwareSettings, readHardwareId } from './simulatedDevice';
+
+export const simulatedPrinter = createSimulatedPrinter(hardwareSettings);
 
 /** A browser cannot make a PDF or open a share sheet, so shared files are downloaded instead. */
 export const browserAdapters: PlatformAdapters = {
@@ -20,6 +27,12 @@ export const browserAdapters: PlatformAdapters = {
   sharePdf: ({ fileName, html }: HtmlDocument) => downloadFile(`${fileName}.html`, html),
   shareCsv: ({ fileName, content }: CsvFile) => downloadFile(`${fileName}.csv`, content),
   pickFile,
+  openAppSettings: async () => console.info('Simulated: the app settings open'),
+  camera: createSimulatedCamera(hardwareSettings),
+  receiptPrinter: {
+    bluetooth: simulatedPrinter.bluetooth,
+    loadRasterizer: once(loadBrowserRasterizer),
+  },
 };
 
 async function pickFile(): Promise<PickedFile | null> {
