@@ -4,6 +4,8 @@ import { AppRoot } from '@/app/AppRoot';
 import type { HeadlessClient } from '@/dev/headless/headlessClient';
 import { createPreferencesStore } from '@/stores/preferences';
 
+import { createHardwareFixture } from './hardware';
+
 /** Renders the whole app on the session, storage and network of `client`, with mock adapters. */
 export async function renderApp(client: HeadlessClient, adapters = {}) {
   const { dependencies, session, storage } = client;
@@ -15,6 +17,8 @@ export async function renderApp(client: HeadlessClient, adapters = {}) {
     sharePdf: jest.fn(),
     shareCsv: jest.fn(),
     pickFile: jest.fn(),
+    openAppSettings: jest.fn(),
+    ...createHardwareFixture().adapters,
     ...adapters,
   };
   render(
