@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
@@ -41,11 +42,18 @@ export function usePairedDevicesQuery(
 export function usePrintAction(
   executeJob: (target: Omit<PrintJob, 'document'>) => Promise<void>,
 ): PrintAction {
+  const navigation = useNavigation();
   const { platform, preferences } = useServices();
   const { printer, paperSize } = useStore(preferences);
   const [progress, setProgress] = useState(0);
   const [failure, setFailure] = useState<PrintFailure | null>(null);
   const adapter = platform.receiptPrinter;
+
+  function showFailure(newFailure: PrintFailure): void {
+    // A job continues after the user has left the screen that would show its dialog.
+    if (navigation.isFocused()) setFailure(newFailure);
+    else showToast({ tone: 'danger', title: t(`printer.failures.${newFailure}.title`) });
+  }
 
   const action = useAction(async () => {
     if (!adapter || !printer) throw new Error('usePrintAction was run with hasPrinter=false');
@@ -61,7 +69,7 @@ export function usePrintAction(
     } catch (error) {
       const isExpected = error instanceof PrinterError;
       if (!isExpected) platform.reportError(error, 'printing');
-      setFailure(isExpected ? error.failure : 'unexpected');
+      showFailure(isExpected ? error.failure : 'unexpected');
     }
   });
 

@@ -66,8 +66,8 @@ export interface RasterBounds {
 export type RasterShape = RasterBounds & ({ kind: 'rule' } | ({ kind: 'text' } & RasterText));
 
 export interface Rasterizer {
-  /** `width` is that of the longest line. */
-  measureText(text: RasterText): { width: number; height: number };
+  /** `width` is that of the longest line, and `baseline` is the first line's distance from the top. */
+  measureText(text: RasterText): { width: number; height: number; baseline: number };
   /** Draws `shapes` in black on white, and returns the RGBA pixels within `bounds`. */
   renderPixels(shapes: RasterShape[], bounds: RasterBounds): Uint8Array;
 }

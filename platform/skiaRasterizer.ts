@@ -26,8 +26,9 @@ export function createSkiaRasterizer(fonts: Fonts): Rasterizer {
       const paragraph = createParagraph(text, fonts);
       const width = Math.ceil(paragraph.getLongestLine());
       const height = Math.ceil(paragraph.getHeight());
+      const baseline = Math.round(paragraph.getLineMetrics()[0]?.baseline ?? 0);
       paragraph.dispose();
-      return { width, height };
+      return { width, height, baseline };
     },
     renderPixels: (shapes, bounds) => renderPixels(shapes, bounds, fonts),
   };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { CAMERA_CONDITIONS, PRINTER_CONDITIONS } from '../hardware/simulatedSettings';
 import { hardwareSettings } from './simulatedDevice';
+import { CAMERA_CONDITIONS, PRINTER_CONDITIONS } from '../hardware/simulatedSettings';
 
 export function HardwareControls(): ReactElement {
   const [code, setCode] = useState('BEV-001');

@@ -10,11 +10,11 @@ import type {
 import { once } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { reportToConsole } from '../reportToConsole';
-import { createSimulatedCamera } from '../hardware/simulatedCamera';
-import { createSimulatedPrinter } from '../hardware/simulatedPrinter';
 import { loadBrowserRasterizer } from './loadBrowserRasterizer';
 import { hardwareSettings, readHardwareId } from './simulatedDevice';
+import { createSimulatedCamera } from '../hardware/simulatedCamera';
+import { createSimulatedPrinter } from '../hardware/simulatedPrinter';
+import { reportToConsole } from '../reportToConsole';
 
 export const simulatedPrinter = createSimulatedPrinter(hardwareSettings);
 

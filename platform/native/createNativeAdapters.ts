@@ -16,7 +16,7 @@ export function createNativeAdapters(
   const receiptPrinter = {
     bluetooth,
     loadRasterizer: () => Promise.resolve(createSkiaRasterizer({ families: ['sans-serif'] })),
-  } satisfies PlatformAdapters['receiptPrinter'];
+  };
   return {
     getHardwareId,
     reportError,

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 
 import { createCanvasKitRasterizer } from '@/dev/hardware/canvasKitRasterizer';
 import { decodeEscPos } from '@/dev/hardware/decodeEscPos';
-import { encodeReceipt } from '@/services/printing/thermal/encodeReceipt';
+import { encodeReceipt, LUMINANCE_THRESHOLD } from '@/services/printing/thermal/encodeReceipt';
 import { layOutReceipt } from '@/services/printing/thermal/layOutReceipt';
 import { buildInvoiceDocument, listTexts, STANDARD_LINE } from '@/tests/support/receipts';
 
@@ -157,7 +157,10 @@ describe('bytes', () => {
     const { rows } = printLayout(layout);
 
     const differingRowIndexes = range(height).filter((y) =>
-      rows[y].some((dot, x) => dot !== Number(pixels[4 * (y * width + x)] <= 128)),
+      rows[y].some((dot, x) => {
+        const luminance = pixels[4 * (y * width + x)];
+        return dot === 1 ? luminance > LUMINANCE_THRESHOLD : luminance < LUMINANCE_THRESHOLD;
+      }),
     );
     expect(differingRowIndexes).toEqual([]);
   });

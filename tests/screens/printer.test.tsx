@@ -179,6 +179,20 @@ describe('printing an invoice', () => {
     await waitFor(() => expect(platform.printDocument).toHaveBeenCalledTimes(1));
   });
 
+  it('shows a failure that occurs after the user has left the invoice', async () => {
+    const { adapters } = await openInvoiceWithPrinter();
+    let rejectConnection;
+    jest
+      .spyOn(adapters.receiptPrinter.bluetooth, 'openConnection')
+      .mockReturnValue(new Promise((_, reject) => (rejectConnection = reject)));
+    await pressButton('Print');
+    await pressButton('Back');
+
+    rejectConnection(new Error('Connection timed out'));
+
+    expect(await screen.findByText('Cannot reach the printer')).toBeOnTheScreen();
+  });
+
   it('keeps the invoice pending when the connection drops', async () => {
     const { handheld } = await openInvoiceWithPrinter('connectionDrops');
 

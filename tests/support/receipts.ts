@@ -40,7 +40,7 @@ export function listTexts(shapes: RasterShape[]) {
 export function createRecordingRasterizer() {
   const printedTexts = new Set<string>();
   const rasterizer: Rasterizer = {
-    measureText: ({ text }) => ({ width: 12 * text.length, height: 30 }),
+    measureText: ({ text }) => ({ width: 12 * text.length, height: 30, baseline: 22 }),
     renderPixels(shapes, { width, height }) {
       for (const text of listTexts(shapes)) printedTexts.add(text);
       return new Uint8Array(4 * width * height).fill(255);

@@ -65,10 +65,12 @@ export class ReceiptLayout {
     return text.text === '' ? 0 : this.rasterizer.measureText(text).width;
   }
 
+  /** Aligns the texts' first baselines, which differ between scripts. */
   private addRow(texts: RasterText[]): void {
-    const y = this.height;
-    for (const text of texts) {
-      const { height } = this.rasterizer.measureText(text);
+    const cells = texts.map((text) => ({ text, ...this.rasterizer.measureText(text) }));
+    const rowBaseline = this.height + Math.max(...cells.map((cell) => cell.baseline));
+    for (const { text, height, baseline } of cells) {
+      const y = rowBaseline - baseline;
       this.shapes.push({ ...text, kind: 'text', x: 0, y, height });
       this.height = Math.max(this.height, y + height);
     }

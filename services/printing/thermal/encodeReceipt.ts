@@ -6,6 +6,8 @@ import type { ReceiptLayout } from './ReceiptLayout';
 
 /** A multiple of 8, as the encoder requires. At 576 dots a strip is 3,464 bytes, under a 4 kB buffer. */
 export const STRIP_HEIGHT = 48;
+/** A pixel darker than this prints. It is above mid-grey, so that thin strokes stay unbroken. */
+export const LUMINANCE_THRESHOLD = 176;
 /** Moves the last row past the tear bar. */
 const FEED_LINE_COUNT = 4;
 
@@ -32,7 +34,7 @@ export function* encodeReceipt(
       (shape) => shape.y < y + 2 * STRIP_HEIGHT && shape.y + shape.height > y - STRIP_HEIGHT,
     );
     const data = rasterizer.renderPixels(nearbyShapes, { x: 0, y, ...size });
-    yield encoder.image({ data, ...size }, { ...size, algorithm: 'threshold' }).encode();
+    yield encoder.image({ data, ...size }, { ...size, threshold: LUMINANCE_THRESHOLD }).encode();
   }
   yield encoder.newline(FEED_LINE_COUNT).encode();
 }

@@ -74,6 +74,6 @@ function addLines(layout: ReceiptLayout, lines: PrintableLine[]): void {
   lines.forEach(({ name, quantity, unitPrice, amount }, index) => {
     if (index > 0) layout.addSpace(LINE_GAP);
     layout.addText(name, STRONG);
-    layout.addLabelledValue([quantity, unitPrice].filter(Boolean).join(' × '), amount, BODY);
+    layout.addLabelledValue(`${quantity} × ${unitPrice}`, amount, BODY);
   });
 }
