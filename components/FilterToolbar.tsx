@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipBar, SearchField, type SingleChoiceProps } from '@/components/ui';
+import { ChoiceChips, SearchField, type SingleChoiceProps } from '@/components/ui';
 
 interface FilterToolbarProps<Filter extends string> extends SingleChoiceProps<Filter> {
   placeholder: string;
@@ -11,23 +11,12 @@ interface FilterToolbarProps<Filter extends string> extends SingleChoiceProps<Fi
 export function FilterToolbar<Filter extends string>({
   placeholder,
   onSearch,
-  options,
-  value,
-  onChange,
+  ...chipProps
 }: FilterToolbarProps<Filter>): ReactElement {
   return (
     <>
       <SearchField placeholder={placeholder} onSearch={onSearch} />
-      <ChipBar>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceChips {...chipProps} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, shadows, spacing, TOUCH_SIZE, useColors } from '@/theme';
 
+import type { SingleChoiceProps } from './ChoiceCard';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -44,6 +45,26 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** A chip bar in which one chip is selected. */
+export function ChoiceChips<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SingleChoiceProps<Value>): ReactElement {
+  return (
+    <ChipBar>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipBar>
   );
 }
 

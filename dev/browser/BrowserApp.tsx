@@ -2,6 +2,9 @@ import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 
+import { App } from '@/app/App';
+import { createFirebaseClient } from '@/lib/backend/firebaseClient';
+
 import { browserAdapters, simulatedPrinter } from './browserAdapters';
 import { PhoneFrame } from './PhoneFrame';
 import { installAirplaneMode } from './simulatedDevice';

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type {
@@ -7,8 +8,6 @@ import type {
   PickedFile,
   PlatformAdapters,
 } from '@/platform/types';
-import { once } from 'es-toolkit';
-import { getDocumentAsync } from 'expo-document-picker';
 
 import { loadBrowserRasterizer } from './loadBrowserRasterizer';
 import { hardwareSettings, readHardwareId } from './simulatedDevice';

@@ -1,4 +1,3 @@
-import type { Rasterizer } from '@/platform/hardwareTypes';
 import arabicRegular from '@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf';
 import arabicBold from '@expo-google-fonts/noto-naskh-arabic/700Bold/NotoNaskhArabic_700Bold.ttf';
 import robotoRegular from '@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf';
@@ -6,6 +5,8 @@ import robotoBold from '@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitBinary from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
+
+import type { Rasterizer } from '@/platform/hardwareTypes';
 
 /** Loads the app's rasterizer with Android's fonts for Latin and Arabic text. */
 export async function loadBrowserRasterizer(): Promise<Rasterizer> {

@@ -1,9 +1,10 @@
-import { darkColors, lightColors } from '@/theme/colors';
 import { range } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { Button, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
+
+import { darkColors, lightColors } from '@/theme/colors';
 
 import type { PaperStrip } from './decodeEscPos';
 import type { PaperStore } from './simulatedPrinter';

@@ -1,6 +1,7 @@
+import { Skia } from '@shopify/react-native-skia';
+
 import type { Rasterizer } from '@/platform/hardwareTypes';
 import { createSkiaRasterizer } from '@/platform/skiaRasterizer';
-import { Skia } from '@shopify/react-native-skia';
 
 /** Returns the app's rasterizer for CanvasKit, Skia's WebAssembly build, which has no system fonts. */
 export function createCanvasKitRasterizer(filesByFamily: Record<string, Uint8Array[]>): Rasterizer {

@@ -1,7 +1,8 @@
-import type { CameraAdapter, CameraPreviewProps } from '@/platform/hardwareTypes';
-import { darkColors } from '@/theme/colors';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+
+import type { CameraAdapter, CameraPreviewProps } from '@/platform/hardwareTypes';
+import { darkColors } from '@/theme/colors';
 
 import { createSimulatedPermission } from './simulatedPermission';
 import type { HardwareSettings } from './simulatedSettings';

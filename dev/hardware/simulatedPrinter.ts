@@ -1,6 +1,7 @@
-import type { BluetoothAdapter, PrinterConnection, RadioState } from '@/platform/hardwareTypes';
 import { delay } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { BluetoothAdapter, PrinterConnection, RadioState } from '@/platform/hardwareTypes';
 
 import { decodeEscPos, type PaperStrip } from './decodeEscPos';
 import { createSimulatedPermission } from './simulatedPermission';

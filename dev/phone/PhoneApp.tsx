@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
+import { createStore } from 'zustand/vanilla';
 
 import { App } from '@/app/App';
 import { createNativeFirebaseClient } from '@/lib/backend/createNativeFirebaseClient';
 import { createNativeAdapters } from '@/platform/native/createNativeAdapters';
-import type { ReactElement } from 'react';
-import { createStore } from 'zustand/vanilla';
 
 import { connectEmulators, getEmulatorOptions } from '../emulators/connect';
 import { PaperOverlay } from '../hardware/PaperOverlay';

@@ -1,7 +1,8 @@
-import { darkColors } from '@/theme/colors';
 import Feather from '@expo/vector-icons/Feather';
 import { useState, type ReactElement } from 'react';
 import { Button, Pressable, StyleSheet, View } from 'react-native';
+
+import { darkColors } from '@/theme/colors';
 
 import {
   PRINTER_CONDITIONS,

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { MINUTE_MS, parseBusinessDate } from '@/domain/dates';
 import { addQuantities } from '@/domain/money';
 import { calculateExpectedCash, getExpectedStock } from '@/domain/settlements';
@@ -6,7 +8,6 @@ import { SKIP_REASONS, type EpochMs, type Invoice, type Tour, type Visit } from 
 import { getCustomerBalance } from '@/services/sales/customerDocuments';
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { endTour, skipVisit, startTour } from '@/services/sales/tours';
-import { sortBy } from 'es-toolkit';
 
 import { isStandardVanProduct } from './demoCompany';
 import { hasOpeningBalance } from './openingBalances';

@@ -1,3 +1,5 @@
+import { maxBy, range } from 'es-toolkit';
+
 import {
   addDaysToDate,
   DAY_MS,
@@ -9,7 +11,6 @@ import { listStockDifferences } from '@/domain/settlements';
 import type { Device, Product, Tour, User } from '@/domain/types';
 import { firestore } from '@/functions/src/common/admin';
 import { createCompanyQuery, runQuery, updateDocument } from '@/functions/src/common/documents';
-import { maxBy, range } from 'es-toolkit';
 
 import { getTourStartTime, runTour, settleDay } from './delegateDay';
 import { DEMO_COMPANY_ID, isStandardVanProduct, type DemoCompany } from './demoCompany';

@@ -1,7 +1,7 @@
-import { isInvoiceCounted } from '@/domain/invoices';
 import { calculateCredit, canReturnGoods } from '@/domain/creditNotes';
 import { assertLineCount } from '@/domain/drafts';
 import { AppError } from '@/domain/errors';
+import { isInvoiceCounted } from '@/domain/invoices';
 import type { ReturnedItem } from '@/domain/types';
 
 import type { DelegateWorkspace } from '../workspace';

@@ -1,13 +1,27 @@
 import { createCompanyFixture } from '@/tests/support/company';
 import { getServerBalance } from '@/tests/support/server';
 
-import { issueStandardInvoice, openCustomer, openDelegatePhone, syncNow } from './support/delegateSteps';
+import {
+  issueStandardInvoice,
+  openCustomer,
+  openDelegatePhone,
+  syncNow,
+} from './support/delegateSteps';
 import { openSupervisorPhone } from './support/planningSteps';
 import { returnGoods } from './support/returnSteps';
 import { expect, test } from './support/test';
-import { countGoods, loadVan, openSettlementForm, openSubmittedSettlement, openVan, submitSettlement } from './support/vanSteps';
+import {
+  countGoods,
+  loadVan,
+  openSettlementForm,
+  openSubmittedSettlement,
+  openVan,
+  submitSettlement,
+} from './support/vanSteps';
 
-test('a day of selling, collecting, returning and counting offline adds up after the sync', async ({ openPhone }) => {
+test('a day of selling, collecting, returning and counting offline adds up after the sync', async ({
+  openPhone,
+}) => {
   const fixture = await createCompanyFixture({ company: { tracksVanStock: true } });
   const office = await openSupervisorPhone(openPhone, fixture);
   await openVan(office);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FormError } from '@/components/form';
-import { ReasonField } from '@/components/form';
+import { FormError, ReasonField } from '@/components/form';
 import { Button, Sheet, showToast, Text } from '@/components/ui';
 import { paymentReversalSchema } from '@/domain/schemas/officePosting';
 import type { Payment } from '@/domain/types';

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { ProductSearchField } from '@/components/scanning/ProductSearchField';
-import { Chip, ChipBar, Dialog, HeaderAction, ListScreen, StackHeader } from '@/components/ui';
+import { Dialog, HeaderAction, ListScreen, StackHeader } from '@/components/ui';
 import { useDrafts } from '@/hooks/delegateRecords';
 import { useReplica } from '@/hooks/replica';
 import { useDelegateWorkspace } from '@/hooks/services';
@@ -65,19 +65,7 @@ export function InvoiceEditorScreen({
             onSearch={searchProducts}
             onAddUnit={(product) => addDraftUnit(workspace, target, product)}
           />
-          <ChipBar>
-            <Chip label={t('common.all')} isSelected={filter === 'all'} onPress={showAllProducts} />
-            <Chip
-              label={t('editor.boughtBefore')}
-              isSelected={filter === 'boughtBefore'}
-              onPress={() => setFilter('boughtBefore')}
-            />
-            <Chip
-              label={t('editor.onInvoice', { count: lineCount })}
-              isSelected={filter === 'onInvoice'}
-              onPress={() => setFilter('onInvoice')}
-            />
-          </ChipBar>
+          <ProductFilterChips filter={filter} lineCount={lineCount} onChange={setFilter} />
         </>
       }
       footer={

@@ -1,6 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { QuantitySheet } from '@/components/QuantitySheet';
 import { Button, EmptyState, ItemList, NoMatchState, showToast } from '@/components/ui';
 import type { Product } from '@/domain/types';
 import { useDelegateWorkspace } from '@/hooks/services';
@@ -10,7 +11,6 @@ import { t } from '@/lib/i18n';
 import { setDraftQuantity, type DraftTarget } from '@/services/sales/drafts';
 
 import { ProductRow } from './ProductRow';
-import { QuantitySheet } from './QuantitySheet';
 import { useListedProducts, type ProductFilter } from './useListedProducts';
 
 const EMPTY_TITLE_KEYS = {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FormError } from '@/components/form';
-import { ReasonField } from '@/components/form';
+import { FormError, ReasonField } from '@/components/form';
 import { Button, Sheet } from '@/components/ui';
 import type { MinorUnits } from '@/domain/types';
 import { useCompany } from '@/hooks/services';

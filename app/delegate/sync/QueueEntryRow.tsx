@@ -66,7 +66,8 @@ export function QueueEntryRow({ operation }: { operation: Operation | null }): R
         leading={<IconCircle icon="rotate-ccw" tone="warning" />}
         title={number}
         subtitle={joinDetails(customerName, time)}
-        value={formatAmount(-total)} onPress={() => navigation.navigate('CreditNote', { creditNoteId: id })}
+        value={formatAmount(-total)}
+        onPress={() => navigation.navigate('CreditNote', { creditNoteId: id })}
       />
     );
   }

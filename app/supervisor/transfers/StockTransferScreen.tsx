@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { QueryGate } from '@/components/DataStates';
-import { FilterToolbar } from '@/components/FilterToolbar';
 import { DiscardGuard } from '@/components/form';
-import { ListScreen, Screen, StackHeader } from '@/components/ui';
+import { ProductSearchField } from '@/components/scanning/ProductSearchField';
+import { ChoiceChips, ListScreen, Screen, StackHeader } from '@/components/ui';
 import { getExpectedStock } from '@/domain/settlements';
 import type { StockLine } from '@/domain/types';
 import { useVan } from '@/hooks/vans';
@@ -48,20 +48,25 @@ export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): Re
 
   const stock = getExpectedStock(van);
   const toolbar = (
-    <FilterToolbar<TransferFilter>
-      placeholder={t('editor.search')}
-      onSearch={searchProducts}
-      options={[
-        { value: 'all', label: t('common.all') },
-        { value: 'onVan', label: t('vanStock.filter') },
-        {
-          value: 'selected',
-          label: t('stockTransfer.selected', { formattedCount: formatNumber(form.lines.length) }),
-        },
-      ]}
-      value={filter}
-      onChange={setFilter}
-    />
+    <>
+      <ProductSearchField
+        placeholder={t('editor.search')}
+        onSearch={searchProducts}
+        onAddUnit={form.addUnit}
+      />
+      <ChoiceChips<TransferFilter>
+        options={[
+          { value: 'all', label: t('common.all') },
+          { value: 'onVan', label: t('vanStock.filter') },
+          {
+            value: 'selected',
+            label: t('stockTransfer.selected', { formattedCount: formatNumber(form.lines.length) }),
+          },
+        ]}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
   );
   const shortcut =
     kind === 'load' ? (

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { QuantitySheet } from '@/app/delegate/editor/QuantitySheet';
 import { ReplicaGate } from '@/components/DataStates';
 import { ProductQuantityCard } from '@/components/ProductQuantityCard';
+import { QuantitySheet } from '@/components/QuantitySheet';
 import { EmptyState, ItemList, NoMatchState, Text } from '@/components/ui';
 import { AvailabilityText } from '@/components/vans/AvailabilityText';
 import { searchIndex } from '@/domain/search';

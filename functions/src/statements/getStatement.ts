@@ -1,3 +1,5 @@
+import type { Query, Transaction } from 'firebase-admin/firestore';
+
 import type { StatementRequest } from '@/domain/api/statements';
 import type { RecordCollection } from '@/domain/customerHistory';
 import { assertRangeLength } from '@/domain/reports/ranges';
@@ -9,7 +11,6 @@ import {
   type StatementSources,
 } from '@/domain/statements';
 import { ROLES } from '@/domain/types';
-import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
