@@ -22,6 +22,11 @@ export interface UniqueKey extends CompanyDocument {
   documentId: string;
 }
 
+/** The customers that have, or once had, one name and address. An import matches rows by it. */
+export interface CustomerLookup extends CompanyDocument {
+  customerIds: string[];
+}
+
 /** The document type of each Firestore collection. Functions add an `updatedAt` timestamp. */
 export interface Collections {
   companies: Company;
@@ -47,6 +52,7 @@ export interface Collections {
   monthlySummaries: SummaryDocument;
   setupGrants: SetupGrant;
   uniqueKeys: UniqueKey;
+  customerLookups: CustomerLookup;
 }
 
 export type CollectionName = keyof Collections;

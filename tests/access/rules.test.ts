@@ -44,6 +44,7 @@ const READERS_BY_COLLECTION = {
   monthlySummaries: [],
   setupGrants: [],
   uniqueKeys: [],
+  customerLookups: [],
 };
 
 let fixture;
