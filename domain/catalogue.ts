@@ -1,6 +1,7 @@
 import type { PosClassInput, ProductInput } from './api/catalogue';
 import { recordValueChange } from './previousValues';
 import type { EpochMs, PosClass, Product } from './types';
+import { normalizeUniqueValue } from './uniqueValues';
 
 export function createProduct(input: ProductInput, companyId: string): Product {
   return { ...input, companyId, previousValues: [] };
@@ -27,4 +28,9 @@ export function editPosClass(posClass: PosClass, input: PosClassInput, now: Epoc
     ...input,
     previousValues: recordValueChange(posClass.previousValues, discountChange, now),
   };
+}
+
+/** Returns the id of each class by the `normalizeUniqueValue` of its name. */
+export function indexPosClassIds(posClasses: Iterable<PosClass>): Map<string, string> {
+  return new Map(Array.from(posClasses, ({ id, name }) => [normalizeUniqueValue(name), id]));
 }

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { CustomerFields, CustomerInput } from './api/catalogue';
 import { recordValueChange } from './previousValues';
 import type { Customer, EpochMs, Route } from './types';
+import { normalizeUniqueValue } from './uniqueValues';
 
 /** It has none of the fields that posting maintains, so writing it cannot change a balance. */
 export type CustomerUpdate = CustomerFields & Pick<Customer, 'previousValues'>;
@@ -37,6 +38,11 @@ export function createCustomerUpdate(
     ...fields,
     previousValues: recordValueChange(customer.previousValues, posClassChange, now),
   };
+}
+
+/** Identifies a customer that has no code. Letter case and repeated spaces make no difference. */
+export function getNameAddressKey({ name, address }: Pick<Customer, 'name' | 'address'>): string {
+  return [name, address].map((text) => normalizeUniqueValue(text).replace(/\s+/g, ' ')).join('\n');
 }
 
 export function canDeleteCustomer({ hasFinancialRecords, balance }: Customer): boolean {

@@ -1,4 +1,4 @@
-import type { Customer, PosClass, Product } from '../types';
+import type { BusinessDate, Customer, MinorUnits, PosClass, Product } from '../types';
 
 export type CatalogueErrorCode =
   | 'skuTaken'
@@ -7,7 +7,8 @@ export type CatalogueErrorCode =
   | 'posClassInUse'
   | 'posClassDeleted'
   | 'customerCodeTaken'
-  | 'customerHasRecords';
+  | 'customerHasRecords'
+  | 'openingBalancePosted';
 
 /** The fields of each document that a user enters. The server maintains the others. */
 export type ProductFields = Pick<
@@ -20,6 +21,14 @@ export type CustomerFields = Pick<
   'name' | 'code' | 'posClassId' | 'address' | 'lat' | 'lng' | 'phone' | 'taxNumber' | 'creditLimit'
 >;
 
+/** What a customer owed before Vanledger. It posts once per customer. */
+export interface OpeningBalanceFields {
+  /** Negative when the customer was in credit. */
+  openingBalance?: MinorUnits | null;
+  /** Defaults to today. */
+  openingDate?: BusinessDate | null;
+}
+
 /** An unused `id` creates the document, so a retried request cannot create a second one. */
 export type ProductInput = ProductFields & { id: string };
 export type PosClassInput = PosClassFields & { id: string };
@@ -29,7 +38,7 @@ export interface CatalogueCallables {
   saveProduct: { request: ProductInput; response: null };
   savePosClass: { request: PosClassInput; response: null };
   deletePosClass: { request: { id: string }; response: null };
-  saveCustomer: { request: CustomerInput; response: null };
+  saveCustomer: { request: CustomerInput & OpeningBalanceFields; response: null };
   deleteCustomer: { request: { id: string }; response: null };
   setCustomerArchived: { request: { id: string; archived: boolean }; response: null };
 }

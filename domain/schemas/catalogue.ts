@@ -1,11 +1,18 @@
 import { boolean, object, type NumberSchema, type ObjectSchema } from 'yup';
 
-import type { CustomerFields, PosClassFields, ProductFields } from '../api/catalogue';
+import type {
+  CustomerFields,
+  OpeningBalanceFields,
+  PosClassFields,
+  ProductFields,
+} from '../api/catalogue';
 import { normalizeBarcode } from '../barcodes';
 import { parseCoordinate } from '../coordinateInput';
+import { DAY_MS, toBusinessDate } from '../dates';
 import { LIMITS } from '../limits';
 import {
   amountSchema,
+  businessDateSchema,
   createNumberSchema,
   createRequiredTextSchema,
   idRequestSchema,
@@ -15,6 +22,7 @@ import {
   percentSchema,
   REQUIRED_MESSAGE,
 } from './fields';
+import { createMessage } from './messages';
 
 const COORDINATE_RULES = {
   lat: { maxDegrees: 90, otherField: 'lng', message: 'customerForm.validation.latitude' },
@@ -49,9 +57,23 @@ export const customerFieldsSchema: ObjectSchema<CustomerFields> = object({
   taxNumber: optionalCodeSchema,
 });
 
+export const openingDateSchema = businessDateSchema.test({
+  message: 'customerForm.validation.futureDate',
+  skipAbsent: true,
+  // The user's time zone can be one calendar day ahead of the server's.
+  test: (date) => date <= toBusinessDate(Date.now() + DAY_MS),
+});
+
+export const openingBalanceFieldsSchema: ObjectSchema<OpeningBalanceFields> = object({
+  openingBalance: amountSchema.min(-LIMITS.amount, createMessage('amountTooLarge')).notRequired(),
+  openingDate: openingDateSchema.notRequired(),
+});
+
+export const customerFormSchema = customerFieldsSchema.concat(openingBalanceFieldsSchema);
+
 export const productInputSchema = productFieldsSchema.concat(idRequestSchema);
 export const posClassInputSchema = posClassFieldsSchema.concat(idRequestSchema);
-export const customerInputSchema = customerFieldsSchema.concat(idRequestSchema);
+export const customerInputSchema = customerFormSchema.concat(idRequestSchema);
 
 export const archiveRequestSchema = object({
   id: idSchema,

@@ -8,6 +8,7 @@ export const catalogueErrors: Record<CatalogueErrorCode, string> = {
   posClassDeleted: 'This POS class has been deleted. Choose another.',
   customerCodeTaken: 'Another customer has this code. It may be an archived one.',
   customerHasRecords: 'This customer has invoices or payments, and cannot be deleted.',
+  openingBalancePosted: 'This customer was already saved with another opening balance',
 };
 
 export const catalogueTexts = {
@@ -105,12 +106,18 @@ export const catalogueTexts = {
     billing: 'Billing',
     creditLimit: 'Credit limit (optional)',
     creditLimitHint: 'Leave empty for no limit. Enter 0 for no credit.',
+    openingBalance: 'Opening balance (optional)',
+    openingBalanceHint:
+      'What the customer already owes; negative if in credit. It cannot be changed later.',
+    openingDate: 'Opening balance date',
+    openingDateHint: 'The age of the debt counts from this date.',
     code: 'Customer code (optional)',
     taxNumber: 'Tax number (optional)',
     saved: 'Customer saved',
     validation: {
       latitude: 'Enter a number from −90 to 90',
       longitude: 'Enter a number from −180 to 180',
+      futureDate: 'The date cannot be in the future',
       coordinatePair: 'Enter both, or leave both empty',
     },
   },

@@ -31,6 +31,25 @@ describe('saveCustomer', () => {
     expect(await listServerDocuments('customers', companyId)).toHaveLength(customers.length + 1);
   });
 
+  it('posts an opening balance once when the save is retried', async () => {
+    const { office, customer } = await createOfficeFixture();
+    const input = { ...customer, id: randomUUID(), openingBalance: 64_000 };
+    await office.callFunction('saveCustomer', input);
+
+    await office.callFunction('saveCustomer', input);
+
+    expect(await getServerBalance(input.id)).toBe(64_000);
+  });
+
+  it('refuses a second, different opening balance', async () => {
+    const { office, customer } = await createOfficeFixture();
+    await office.callFunction('saveCustomer', { ...customer, openingBalance: 64_000 });
+
+    const request = office.callFunction('saveCustomer', { ...customer, openingBalance: 100 });
+
+    await expect(request).rejects.toMatchObject({ code: 'openingBalancePosted' });
+  });
+
   it('keeps the posting fields when a stale copy is saved', async () => {
     const fixture = await createOfficeFixture();
     const { office, customer } = fixture;

@@ -1,7 +1,7 @@
 import { createProduct, editProduct } from '@/domain/catalogue';
 import { productInputSchema } from '@/domain/schemas/catalogue';
 
-import { updateUniqueKeys } from './updateUniqueKeys';
+import { listProductKeyChanges, updateUniqueKeys } from './updateUniqueKeys';
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/callable';
 import { findCompanyDocument, saveDocument } from '../common/documents';
@@ -15,10 +15,7 @@ export const saveProduct = defineCallable<'saveProduct'>({
       const product = storedProduct
         ? editProduct(storedProduct, input, Date.now())
         : createProduct(input, companyId);
-      await updateUniqueKeys(transaction, product, [
-        { scope: 'sku', oldValue: storedProduct?.sku, newValue: product.sku },
-        { scope: 'barcode', oldValue: storedProduct?.barcode, newValue: product.barcode },
-      ]);
+      await updateUniqueKeys(transaction, product, listProductKeyChanges(storedProduct, product));
       saveDocument(transaction, 'products', product);
     });
     return null;

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '@/domain/errors';
-import type { CompanyDocument } from '@/domain/types';
+import type { CompanyDocument, Product } from '@/domain/types';
 import { normalizeUniqueValue } from '@/domain/uniqueValues';
 
 import { findUniqueKeyOwner, releaseUniqueKey, reserveUniqueKey } from '../common/uniqueKeys';
@@ -29,8 +29,7 @@ export async function updateUniqueKeys(
   { id, companyId }: CompanyDocument,
   changes: UniqueValueChange[],
 ): Promise<void> {
-  const keyChanges = changes.filter(isKeyChanged);
-  for (const { scope, newValue } of keyChanges) {
+  for (const { scope, newValue } of changes.filter(isKeyChanged)) {
     if (!newValue) continue;
     const ownerId = await findUniqueKeyOwner(transaction, { companyId, scope, value: newValue });
     if (ownerId !== undefined && ownerId !== id) {
@@ -39,10 +38,29 @@ export async function updateUniqueKeys(
       throw new AppError(errorCode, message, { field });
     }
   }
-  for (const { scope, oldValue, newValue } of keyChanges) {
+  writeUniqueKeys(transaction, { id, companyId }, changes);
+}
+
+/** The caller must have read, in `transaction`, that no other document has a new value. */
+export function writeUniqueKeys(
+  transaction: Transaction,
+  { id, companyId }: CompanyDocument,
+  changes: UniqueValueChange[],
+): void {
+  for (const { scope, oldValue, newValue } of changes.filter(isKeyChanged)) {
     if (oldValue) releaseUniqueKey(transaction, { companyId, scope, value: oldValue });
     if (newValue) reserveUniqueKey(transaction, { companyId, scope, value: newValue }, id);
   }
+}
+
+export function listProductKeyChanges(
+  storedProduct: Product | undefined,
+  product: Product,
+): UniqueValueChange[] {
+  return [
+    { scope: 'sku', oldValue: storedProduct?.sku, newValue: product.sku },
+    { scope: 'barcode', oldValue: storedProduct?.barcode, newValue: product.barcode },
+  ];
 }
 
 function isKeyChanged({ oldValue, newValue }: UniqueValueChange): boolean {

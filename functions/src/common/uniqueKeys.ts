@@ -1,10 +1,10 @@
+import type { UniqueKey } from '@/domain/types';
+import { normalizeUniqueValue } from '@/domain/uniqueValues';
+import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 
-import type { UniqueKey } from '@/domain/types';
-import { normalizeUniqueValue } from '@/domain/uniqueValues';
-
-import { findDocument, getCollection, saveDocument } from './documents';
+import { findDocument, findDocuments, getCollection, saveDocument } from './documents';
 
 export type UniqueScope =
   'sku' | 'barcode' | 'posClassName' | 'customerCode' | 'deviceId' | 'deviceLabel';
@@ -17,9 +17,12 @@ export interface UniqueValue {
 }
 
 /** The value is hashed because user text can contain characters that a document id cannot. */
+export function hashUniqueValue(value: string): string {
+  return createHash('sha256').update(normalizeUniqueValue(value)).digest('hex');
+}
+
 export function getUniqueKeyId({ companyId, scope, value }: UniqueValue): string {
-  const hash = createHash('sha256').update(normalizeUniqueValue(value)).digest('hex');
-  return `${companyId}_${scope}_${hash}`;
+  return `${companyId}_${scope}_${hashUniqueValue(value)}`;
 }
 
 /** Returns the id of the document that has the value. Locks the key until `transaction` ends. */
@@ -28,6 +31,17 @@ export async function findUniqueKeyOwner(
   uniqueValue: UniqueValue,
 ): Promise<string | undefined> {
   return (await findDocument(transaction, 'uniqueKeys', getUniqueKeyId(uniqueValue)))?.documentId;
+}
+
+/** Returns the ids of the documents that have any of `values`, and locks every key. */
+export async function findUniqueKeyOwners(
+  transaction: Transaction,
+  keyScope: Omit<UniqueValue, 'value'>,
+  values: string[],
+): Promise<string[]> {
+  const keyIds = uniq(values.map((value) => getUniqueKeyId({ ...keyScope, value })));
+  const keys = await findDocuments(transaction, 'uniqueKeys', keyIds);
+  return Array.from(keys.values(), (key) => key.documentId);
 }
 
 export function reserveUniqueKey(
