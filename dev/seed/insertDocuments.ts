@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 
 import type { CollectionName, Collections } from '@/domain/types';
+import { writeCustomerLookup } from '@/functions/src/catalogue/customerLookups';
 import { auth, firestore } from '@/functions/src/common/admin';
 import { saveDocument } from '@/functions/src/common/documents';
 import { createUniqueKey, type UniqueScope } from '@/functions/src/common/uniqueKeys';
@@ -11,7 +12,7 @@ const WRITE_BATCH_SIZE = 500;
 
 export type DocumentsByCollection = { [Name in CollectionName]?: Collections[Name][] };
 
-/** Stores `documents` on the emulators, with the Auth accounts and unique keys that they imply. */
+/** Stores `documents` on the emulators, with the Auth accounts, keys and lookups that they imply. */
 export async function insertDocuments(documents: DocumentsByCollection): Promise<void> {
   if (!process.env.FIRESTORE_EMULATOR_HOST) throw new Error('FIRESTORE_EMULATOR_HOST is not set');
   await Promise.all(
@@ -30,6 +31,11 @@ export async function insertDocuments(documents: DocumentsByCollection): Promise
   for (const batchWrites of chunk(writes, WRITE_BATCH_SIZE)) {
     const batch = firestore.batch();
     for (const { name, document } of batchWrites) saveDocument(batch, name, document);
+    await batch.commit();
+  }
+  for (const customers of chunk(documents.customers ?? [], WRITE_BATCH_SIZE)) {
+    const batch = firestore.batch();
+    for (const customer of customers) writeCustomerLookup(batch, customer);
     await batch.commit();
   }
 }

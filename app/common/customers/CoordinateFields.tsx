@@ -12,7 +12,7 @@ import type { CustomerForm } from './customerFormValues';
 import { LocationButton } from './LocationButton';
 
 /** The decimal and numeric keypads of iOS have no minus key. */
-const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function CoordinateFields({ form }: { form: CustomerForm }): ReactElement {
   const { control, setValue, trigger } = form;
