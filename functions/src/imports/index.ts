@@ -1,1 +1,2 @@
-export {};
+export { importCustomers } from './importCustomers';
+export { importProducts } from './importProducts';
