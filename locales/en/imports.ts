@@ -1,2 +1,177 @@
-export const importErrors = {};
-export const importTexts = {};
+import type { ImportErrorCode, ImportFieldName } from '@/domain/api/imports';
+
+export const importErrors: Record<ImportErrorCode, string> = {
+  importFileTooLarge: 'A file can be up to {{maxMegabytes}} MB. Split it and import each part.',
+  importTooManyRows: 'A file can have up to {{maxRowCount}} rows. Split it and import each part.',
+  importNoRows: 'It needs a row of column names, and at least one row below it.',
+  importNotUtf8:
+    'Open it in your spreadsheet program and save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
+  importInvalidQuotes:
+    'Row {{rowNumber}} has a quotation mark (") that is misplaced or never closed. Correct it, or save the file as .xlsx.',
+  importInvalidWorkbook:
+    'The workbook is damaged or has a password. Save it again without a password, or as “CSV UTF-8”.',
+  importWorkbookTooLarge:
+    'The workbook is too large to open. Save only the sheet that you need, with up to {{maxRowCount}} rows, as “CSV UTF-8”.',
+};
+
+/** Also the headers of an export, so each must be in `FIELD_HEADERS`. */
+const importFields: Record<ImportFieldName, string> = {
+  sku: 'SKU',
+  name: 'Name',
+  unit: 'Unit',
+  unitPrice: 'Unit price',
+  barcode: 'Barcode',
+  active: 'Active',
+  code: 'Customer code',
+  address: 'Address',
+  posClassName: 'POS class',
+  phone: 'Phone',
+  taxNumber: 'Tax number',
+  creditLimit: 'Credit limit',
+  openingBalance: 'Opening balance',
+  openingDate: 'Opening balance date',
+  lat: 'Latitude',
+  lng: 'Longitude',
+};
+
+export const importTexts = {
+  importFields,
+  importFlow: {
+    open: 'Import or export',
+    openFromEmptyList: 'Import a file',
+    title: { products: 'Import products', customers: 'Import customers' },
+    step: 'Step {{stepNumber}} of {{stepCount}}',
+    steps: { file: 'File', columns: 'Columns', preview: 'Preview', result: 'Import' },
+  },
+  importFile: {
+    title: 'Bring your own list',
+    hint: 'An Excel, CSV or TSV file with up to {{maxRowCount}} rows and {{maxMegabytes}} MB. You see a preview before anything is saved.',
+    choose: 'Choose a file',
+    refused: 'This file cannot be imported',
+    otherSources: 'No file yet?',
+    template: 'Share a template',
+    templateHint: 'An empty file with every column',
+    templateName: { products: 'Products template', customers: 'Customers template' },
+    export: { products: 'Export products', customers: 'Export customers' },
+    exportHint: 'Edit the list, then import it again',
+    exportNeedsConnection: 'The export needs a connection.',
+    exportName: { products: 'Products {{date}}', customers: 'Customers {{date}}' },
+  },
+  importColumns: {
+    rowCount_one: '{{formattedCount}} row',
+    rowCount_other: '{{formattedCount}} rows',
+    headerRow: 'header in row {{rowNumber}}',
+    changeFile: 'Choose another file',
+    unrecognized: 'No column name was recognised',
+    unrecognizedHint:
+      'Choose each column below. If row {{rowNumber}} is data, add a row of column names above it first.',
+    matchRule: {
+      products: 'A row updates the product with the same SKU, or adds a new one.',
+      customers:
+        'A row updates the customer with the same code, or the same name and address, or adds a new one.',
+    },
+    required: { products: 'Needed for new products', customers: 'Needed for new customers' },
+    notImported: 'Not imported',
+    unnamedColumn: 'Column {{columnNumber}}',
+    sample: 'e.g. {{text}}',
+    inverted: 'yes or 1 means inactive',
+    fixedForNew: '“{{text}}” for new rows',
+    fixedForAll: '“{{text}}” for every row',
+    sourceHint: 'Which column has it?',
+    addressHint: 'Several columns are joined into one address.',
+    useFixedValue: 'Use a fixed value',
+    skip: 'Don’t import',
+    fixedValueHint: 'One value for a column that the file lacks',
+    value: 'Value',
+    posClassHint: 'Type a new name to create a class.',
+    replaceStored: {
+      products: 'Also change existing products',
+      customers: 'Also change existing customers',
+    },
+    yes: 'Yes',
+    no: 'No',
+    preview: 'Preview',
+    needsConnection: 'The preview needs a connection. Your choices are kept.',
+  },
+  importPreview: {
+    formatQuestion: '{{field}}: what does “{{text}}” mean?',
+    formatHint: 'Rows like this are left out until you choose.',
+    formats: {
+      decimalPoint: 'A point is the decimal mark',
+      decimalComma: 'A comma is the decimal mark',
+      dayFirst: 'The day comes first',
+      monthFirst: 'The month comes first',
+    },
+    tooManyDecimals: '{{value}} (too many decimals)',
+    createPosClasses_one: 'Create {{formattedCount}} POS class',
+    createPosClasses_other: 'Create {{formattedCount}} POS classes',
+    posClassNames: 'With no discount: {{names}}',
+    import_zero: 'Nothing to import',
+    import_one: 'Import {{formattedCount}} row',
+    import_other: 'Import {{formattedCount}} rows',
+  },
+  importRows: {
+    statuses: { new: 'New', changed: 'Changed', unchanged: 'Unchanged', invalid: 'Invalid' },
+    none: {
+      new: 'No new rows',
+      changed: 'No changed rows',
+      unchanged: 'No unchanged rows',
+      invalid: 'No invalid rows',
+    },
+    unnamed: 'No name',
+    row: 'Row {{rowNumber}}',
+    changes: 'Changes: {{fields}}',
+    shareInvalid_one: 'Share the invalid row',
+    shareInvalid_other: 'Share {{formattedCount}} invalid rows',
+    fileName: { products: 'Products not imported', customers: 'Customers not imported' },
+    rowHeader: 'Row',
+    problemHeader: 'Problem',
+  },
+  importProgress: {
+    exporting: { title: 'Preparing the export', hint: 'It has the same columns as the template.' },
+    reading: { title: 'Reading the file', hint: 'A large Excel file can take a minute.' },
+    checking: { title: 'Checking every row', hint: 'Nothing is saved yet.' },
+    importing: {
+      title: 'Importing',
+      hint: 'Keep the app open until it finishes.',
+    },
+    percent: '{{percent}}%',
+    refreshing: 'Updating the list on this device',
+    stop: 'Stop',
+  },
+  importResult: {
+    completed: 'Import complete',
+    saved_one: '{{formattedCount}} row saved.',
+    saved_other: '{{formattedCount}} rows saved.',
+    leftOut_one: '{{formattedCount}} invalid row left out.',
+    leftOut_other: '{{formattedCount}} invalid rows left out.',
+    stopped: 'Import stopped',
+    remaining_one: '{{formattedCount}} row remains. Continuing creates no duplicates.',
+    remaining_other: '{{formattedCount}} rows remain. Continuing creates no duplicates.',
+    continue: 'Continue import',
+  },
+  importProblems: {
+    invalidField: '{{field}}: {{cause}}',
+    invalidCell: '{{field}} “{{text}}”: {{cause}}',
+    cell: {
+      amount: 'Enter an amount in your currency, like 1234.50',
+      amountAmbiguous: 'Choose the decimal mark, as this can be read two ways',
+      tooManyDecimals: 'Use at most 2 decimals',
+      date: 'Enter a date, like 2027-01-31',
+      dateAmbiguous: 'Choose whether the day or the month comes first',
+      coordinate: 'Enter decimal degrees, like 21.54',
+      boolean: 'Enter yes or no',
+      scientific: 'The spreadsheet shortened this number. Format the column as text',
+    },
+    unknownPosClass: 'There is no such POS class',
+    extraCells:
+      'More cells than column names. Put quotation marks around text with a comma, or name the extra column',
+    conflictingRows: {
+      products: 'Row {{rowNumber}} has the same SKU with other values',
+      customers: 'Row {{rowNumber}} is the same customer with other values',
+    },
+    ambiguousCustomer: 'Several customers have this name and address. Give each a customer code',
+    openingBalanceDiffers:
+      'An opening balance of {{amount}} on {{date}} is already recorded, and cannot be changed',
+  },
+};
