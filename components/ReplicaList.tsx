@@ -11,6 +11,7 @@ import {
 import { AppError } from '@/domain/errors';
 import { useWorkspace } from '@/hooks/services';
 import { useSyncState } from '@/hooks/sync';
+import { t } from '@/lib/i18n';
 
 import { ReplicaGate, StaleDataNotice } from './DataStates';
 
@@ -22,6 +23,8 @@ interface ReplicaListProps<Item> {
   renderItem(item: Item): ReactElement;
   emptyState: { icon: IconName; title: string; hint: string };
   addAction: { label: string; onPress(): void };
+  /** Adds a second way out of the empty state. */
+  onImport?(): void;
   scrollResetKey?: string;
 }
 
@@ -30,6 +33,7 @@ export function ReplicaList<Item extends { id: string }>({
   isCollectionEmpty,
   emptyState,
   addAction,
+  onImport,
   ...listProps
 }: ReplicaListProps<Item>): ReactElement {
   const { sync } = useWorkspace();
@@ -39,6 +43,14 @@ export function ReplicaList<Item extends { id: string }>({
   const placeholder = isCollectionEmpty ? (
     <EmptyState {...emptyState}>
       <Button icon="plus" {...addAction} />
+      {onImport && (
+        <Button
+          variant="tinted"
+          icon="upload"
+          label={t('importFlow.openFromEmptyList')}
+          onPress={onImport}
+        />
+      )}
     </EmptyState>
   ) : (
     <NoMatchState />

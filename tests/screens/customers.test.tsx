@@ -276,3 +276,17 @@ describe('the customer detail', () => {
     });
   });
 });
+
+describe('the opening balance on the customer form', () => {
+  it('becomes the balance of a new customer', async () => {
+    const { client } = await fillNewCustomer();
+    await fillField('Opening balance (optional)', '-40,5');
+
+    await pressButton('Save');
+
+    await screen.findByText('4 customers');
+    expect([...client.workspace.replica.store.getState().customers.values()]).toContainEqual(
+      expect.objectContaining({ name: 'Green Basket', balance: -4050 }),
+    );
+  });
+});

@@ -9,6 +9,7 @@ import { t } from '@/lib/i18n';
 
 import { PosClassesSection } from './PosClassesSection';
 import { ProductsSection } from './ProductsSection';
+import { ImportHeaderAction } from '../imports/ImportHeaderAction';
 
 type SectionName = 'products' | 'posClasses';
 
@@ -29,7 +30,11 @@ export function CatalogueScreen(): ReactElement {
 
   return (
     <>
-      <TabHeader title={t('common.tabs.Catalogue')} subtitle={hasPulled ? countsText : undefined}>
+      <TabHeader
+        title={t('common.tabs.Catalogue')}
+        subtitle={hasPulled ? countsText : undefined}
+        actions={sectionName === 'products' && <ImportHeaderAction kind="products" />}
+      >
         <SegmentedControl<SectionName>
           options={SECTION_OPTIONS}
           value={sectionName}

@@ -63,6 +63,7 @@ export function ProductsSection(): ReactElement {
           label: t('productList.add'),
           onPress: () => navigation.navigate('ProductForm'),
         }}
+        onImport={() => navigation.navigate('Import', { kind: 'products' })}
       />
     </ListScreen>
   );

@@ -3,15 +3,17 @@ import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { DecimalField, DiscardGuard, FormError, TextField, SaveActions } from '@/components/form';
 import { Screen, SectionHeader, showToast, StackHeader } from '@/components/ui';
-import { customerFieldsSchema } from '@/domain/schemas/catalogue';
+import { customerFormSchema } from '@/domain/schemas/catalogue';
 import { useMutatingCall } from '@/hooks/callables';
 import { useReplica } from '@/hooks/replica';
 import { useCompany, useWorkspace } from '@/hooks/services';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useToday } from '@/hooks/useToday';
 import { t } from '@/lib/i18n';
 
 import { CoordinateFields } from './CoordinateFields';
 import { createFormValues } from './customerFormValues';
+import { OpeningBalanceFields } from './OpeningBalanceFields';
 import { PosClassField } from './PosClassField';
 
 export function CustomerFormScreen({
@@ -20,20 +22,23 @@ export function CustomerFormScreen({
 }: ScreenProps<'CustomerForm'>): ReactElement {
   const { dependencies } = useWorkspace();
   const { currency } = useCompany();
+  const today = useToday();
   const saveCustomer = useMutatingCall('saveCustomer');
   const [id] = useState(() => route.params?.customerId ?? dependencies.createId());
   const customer = useReplica((replica) => replica.customers.get(id));
   const posClass = useReplica((replica) => customer && replica.posClasses.get(customer.posClassId));
   const form = useSchemaForm({
-    schema: customerFieldsSchema,
-    defaultValues: createFormValues(customer, posClass),
+    schema: customerFormSchema,
+    defaultValues: createFormValues(customer, posClass, today),
     async onSubmit(fields) {
-      await saveCustomer({ ...fields, id });
+      const openingDate = fields.openingBalance ? fields.openingDate : null;
+      await saveCustomer({ ...fields, id, openingDate });
       showToast({ tone: 'success', title: t('customerForm.saved') });
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const title = t(route.params ? 'customerForm.editTitle' : 'customerForm.addTitle');
+  const isNew = !route.params;
+  const title = t(isNew ? 'customerForm.addTitle' : 'customerForm.editTitle');
   // The POS class field cannot take focus, so its own error can be scrolled out of view.
   const footer = (
     <>
@@ -75,8 +80,9 @@ export function CustomerFormScreen({
         label={t('customerForm.creditLimit')}
         hint={t('customerForm.creditLimitHint')}
         suffix={currency}
-        {...form.getNextFieldProps('code')}
+        {...form.getNextFieldProps(isNew ? 'openingBalance' : 'code')}
       />
+      {isNew && <OpeningBalanceFields form={form} />}
       <TextField
         control={form.control}
         name="code"

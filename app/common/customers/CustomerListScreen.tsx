@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { ImportHeaderAction } from '@/app/admin/imports/ImportHeaderAction';
 import { CustomerRow } from '@/components/customers/CustomerRow';
 import { ReplicaList } from '@/components/ReplicaList';
 import { TabHeader } from '@/components/TabHeader';
@@ -8,6 +9,7 @@ import { ListScreen, SearchField } from '@/components/ui';
 import { searchIndex } from '@/domain/search';
 import { useCustomerIndex, useReplica } from '@/hooks/replica';
 import { useRoutesQuery } from '@/hooks/routes';
+import { useUser } from '@/hooks/services';
 import { createCountOptions } from '@/lib/countOptions';
 import { t } from '@/lib/i18n';
 
@@ -17,6 +19,7 @@ import { createCustomerPredicate, DEFAULT_FILTERS } from './customerFilters';
 /** The Customers tab of an admin or a supervisor. */
 export function CustomerListScreen(): ReactElement {
   const navigation = useNavigation();
+  const canImport = useUser().role === 'admin';
   const hasPulled = useReplica((replica) => replica.position !== null);
   const customerIndex = useCustomerIndex();
   const routes = useRoutesQuery().data;
@@ -46,6 +49,7 @@ export function CustomerListScreen(): ReactElement {
         <TabHeader
           title={t('common.tabs.Customers')}
           subtitle={hasPulled ? countText : undefined}
+          actions={canImport && <ImportHeaderAction kind="customers" />}
         />
       }
       // A query outlives the deletion of the last customer, and must stay visible to be cleared.
@@ -71,6 +75,9 @@ export function CustomerListScreen(): ReactElement {
           label: t('customerList.add'),
           onPress: () => navigation.navigate('CustomerForm'),
         }}
+        onImport={
+          canImport ? () => navigation.navigate('Import', { kind: 'customers' }) : undefined
+        }
       />
     </ListScreen>
   );

@@ -1,16 +1,17 @@
-import type { CustomerFields } from '@/domain/api/catalogue';
+import type { CustomerFields, OpeningBalanceFields } from '@/domain/api/catalogue';
 import { formatCoordinate } from '@/domain/coordinateInput';
 import { toDecimalString } from '@/domain/money';
-import type { Customer, PosClass } from '@/domain/types';
+import type { BusinessDate, Customer, PosClass } from '@/domain/types';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 
-type CustomerFormValues = Record<keyof CustomerFields, string>;
+type CustomerFormValues = Record<keyof (CustomerFields & OpeningBalanceFields), string>;
 export type CustomerForm = SchemaForm<CustomerFormValues>;
 
 /** `posClass` is `undefined` for a new customer, and for one whose class has been deleted. */
 export function createFormValues(
   customer: Customer | undefined,
   posClass: PosClass | undefined,
+  today: BusinessDate,
 ): CustomerFormValues {
   const creditLimit = customer?.creditLimit ?? null;
   return {
@@ -23,5 +24,7 @@ export function createFormValues(
     creditLimit: creditLimit === null ? '' : toDecimalString(creditLimit),
     code: customer?.code ?? '',
     taxNumber: customer?.taxNumber ?? '',
+    openingBalance: '',
+    openingDate: today,
   };
 }
