@@ -1,5 +1,3 @@
-import { getNameAddressKey } from '@/domain/customers';
-import type { Customer } from '@/domain/types';
 import {
   FieldValue,
   type DocumentData,
@@ -7,6 +5,9 @@ import {
   type SetOptions,
   type Transaction,
 } from 'firebase-admin/firestore';
+
+import { getNameAddressKey } from '@/domain/customers';
+import type { Customer } from '@/domain/types';
 
 import { findDocuments, getCollection } from '../common/documents';
 import { hashUniqueValue } from '../common/uniqueKeys';

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { OpeningBalanceFields } from '@/domain/api/catalogue';
 import { createCustomer, createCustomerUpdate } from '@/domain/customers';
 import { toBusinessDate } from '@/domain/dates';
@@ -9,7 +11,6 @@ import {
 } from '@/domain/openingBalances';
 import { customerInputSchema } from '@/domain/schemas/catalogue';
 import { OFFICE_ROLES } from '@/domain/types';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { writeCustomerLookup } from './customerLookups';
 import { assertNotDeleted, assertPosClassAvailable } from './tombstones';

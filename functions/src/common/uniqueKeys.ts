@@ -1,8 +1,9 @@
-import type { UniqueKey } from '@/domain/types';
-import { normalizeUniqueValue } from '@/domain/uniqueValues';
 import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
+
+import type { UniqueKey } from '@/domain/types';
+import { normalizeUniqueValue } from '@/domain/uniqueValues';
 
 import { findDocument, findDocuments, getCollection, saveDocument } from './documents';
 

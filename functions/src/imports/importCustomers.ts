@@ -1,3 +1,7 @@
+import { compact, union } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
 import type { CustomerImportValues, ImportRequest } from '@/domain/api/imports';
 import { indexPosClassIds } from '@/domain/catalogue';
 import { CustomerPlanner, type CustomerPlan } from '@/domain/imports/customerPlanner';
@@ -5,9 +9,6 @@ import { catchRowError } from '@/domain/imports/rowErrors';
 import { requiresWrite, toRowOutcome } from '@/domain/imports/rowPlans';
 import { customerImportSchema } from '@/domain/schemas/imports';
 import { normalizeUniqueValue } from '@/domain/uniqueValues';
-import { compact, union } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
 
 import { lookUpCustomerIds, writeCustomerLookup } from '../catalogue/customerLookups';
 import { writeUniqueKeys } from '../catalogue/updateUniqueKeys';

@@ -1,3 +1,7 @@
+import { compact, union } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+
 import type { ProductImportValues } from '@/domain/api/imports';
 import { normalizeBarcode } from '@/domain/barcodes';
 import { ProductPlanner } from '@/domain/imports/productPlanner';
@@ -5,9 +9,6 @@ import { catchRowError } from '@/domain/imports/rowErrors';
 import { requiresWrite, toRowOutcome } from '@/domain/imports/rowPlans';
 import { productImportSchema } from '@/domain/schemas/imports';
 import type { Product } from '@/domain/types';
-import { compact, union } from 'es-toolkit';
-import type { Transaction } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
 
 import { listProductKeyChanges, writeUniqueKeys } from '../catalogue/updateUniqueKeys';
 import { firestore } from '../common/admin';
