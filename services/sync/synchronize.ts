@@ -4,9 +4,8 @@ import type { QueueEntry } from '@/stores/queue/queueStorage';
 
 import { ensureDeviceClaims } from '../session/deviceBinding';
 import type { DelegateStores, WorkspaceStores } from '../workspace';
-import { postEntries } from './post';
+import { pushAndPostEntries } from './post';
 import { pullChanges } from './pull';
-import { pushEntries } from './push';
 import type { ProgressListener } from './syncEngine';
 
 /** One sync: push, post and pull for a delegate; only the pull for an admin or a supervisor. */
@@ -36,9 +35,9 @@ async function synchronizeDelegate(
   await ensureDeviceClaims(dependencies, queue.store.getState().checkpoint);
 
   const { entries } = queue.store.getState();
-  await pushEntries(dependencies.backend, queue.installation, entries, onProgress);
-  const { postedSequence, ...context } = await postEntries(
+  const { postedSequence, ...context } = await pushAndPostEntries(
     dependencies.backend,
+    queue.installation,
     entries,
     onProgress,
   );
