@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { projectOperations, type Projection } from '@/domain/projection';
+import {
+  projectOperation,
+  type MutableProjection,
+  type Projection,
+  type RecordView,
+} from '@/domain/projection';
 import { createVan } from '@/domain/vans';
 
 import type { CachedProfile } from './cachedProfile';
@@ -15,35 +20,66 @@ export function createProjectionStore(
   queue: OperationQueue,
 ): StoreApi<Projection> {
   const { installation } = queue;
+  let projection: MutableProjection;
 
-  function projectEntries(base: Projection, entries: QueueEntry[]): Projection {
-    const queuedOperations = entries.flatMap(({ sequence, operation }) =>
-      operation ? [{ sequence, operation }] : [],
-    );
+  function applyEntries(entries: QueueEntry[]): Projection {
     const { customers } = replica.store.getState();
     const { tracksVanStock } = profile.store.getState().company;
-    return projectOperations(base, queuedOperations, { installation, customers, tracksVanStock });
+    for (const { sequence, operation } of entries) {
+      if (operation)
+        projectOperation(
+          projection,
+          { sequence, operation },
+          { installation, customers, tracksVanStock },
+        );
+    }
+    return createProjectionView(projection);
   }
 
-  function buildProjection(): Projection {
-    const documents = replica.store.getState();
-    const van = documents.vans.get(installation.delegateId) ?? createVan(installation);
-    return projectEntries(
-      { ...documents, van, balanceChanges: new Map() },
-      queue.store.getState().entries,
-    );
+  function rebuildProjection(): Projection {
+    const { invoices, payments, creditNotes, settlements, tours, vans } = replica.store.getState();
+    projection = {
+      invoices: new Map(invoices),
+      payments: new Map(payments),
+      creditNotes: new Map(creditNotes),
+      settlements: new Map(settlements),
+      tours: new Map(tours),
+      balanceChanges: new Map(),
+      van: vans.get(installation.delegateId) ?? createVan(installation),
+    };
+    return applyEntries(queue.store.getState().entries);
   }
 
-  const store = createStore(buildProjection);
-  replica.store.subscribe(() => store.setState(buildProjection()));
+  const store = createStore(rebuildProjection);
+  replica.store.subscribe(() => store.setState(rebuildProjection()));
   queue.store.subscribe(({ entries }, { entries: previousEntries }) => {
-    // Projecting only the new entry keeps a sale fast behind a long queue.
+    // Applying only the new entry keeps a sale fast behind a long queue.
     const isAppend = entries.length > previousEntries.length;
     store.setState(
-      isAppend
-        ? projectEntries(store.getState(), entries.slice(previousEntries.length))
-        : buildProjection(),
+      isAppend ? applyEntries(entries.slice(previousEntries.length)) : rebuildProjection(),
     );
   });
   return store;
+}
+
+/** Gives each collection a new identity, which React needs to see a change, without copying it. */
+function createProjectionView(projection: MutableProjection): Projection {
+  return {
+    invoices: createRecordView(projection.invoices),
+    payments: createRecordView(projection.payments),
+    creditNotes: createRecordView(projection.creditNotes),
+    settlements: createRecordView(projection.settlements),
+    tours: createRecordView(projection.tours),
+    balanceChanges: createRecordView(projection.balanceChanges),
+    van: projection.van,
+  };
+}
+
+function createRecordView<Value>(records: Map<string, Value>): RecordView<Value> {
+  return {
+    size: records.size,
+    get: (id) => records.get(id),
+    has: (id) => records.has(id),
+    values: () => records.values(),
+  };
 }

@@ -4,9 +4,9 @@ import { addStockLines } from '../stock';
 import type { Customer, InstallationIdentity, MinorUnits, QueuedOperation, Van } from '../types';
 import { addUnsettledPayment } from '../vans';
 import { projectRecords } from './records';
-import type { OperationEffect, Projection } from './types';
+import type { MutableProjection, OperationEffect, Projection } from './types';
 
-export type { Projection } from './types';
+export type { MutableProjection, Projection, RecordView } from './types';
 
 export interface ProjectionContext {
   installation: InstallationIdentity;
@@ -19,42 +19,33 @@ export function getProjectedBalance(projection: Projection, customer: Customer):
 }
 
 /**
- * Returns a copy of `base` with `queuedOperations` applied. An operation stays queued for a while
- * after it is posted, so its amounts are added only to pulled totals that do not include it yet.
+ * Applies a queued operation to `projection` in place. An operation stays queued for a while after
+ * it is posted, so its amounts are added only to pulled totals that do not include it yet.
  */
-export function projectOperations(
-  base: Projection,
-  queuedOperations: readonly QueuedOperation[],
+export function projectOperation(
+  projection: MutableProjection,
+  { sequence, operation }: QueuedOperation,
   { installation, customers, tracksVanStock }: ProjectionContext,
-): Projection {
-  const projection: Projection = {
-    invoices: new Map(base.invoices),
-    payments: new Map(base.payments),
-    creditNotes: new Map(base.creditNotes),
-    settlements: new Map(base.settlements),
-    tours: new Map(base.tours),
-    balanceChanges: new Map(base.balanceChanges),
-    van: base.van,
-  };
-
-  for (const { sequence, operation } of queuedOperations) {
-    const effect = projectRecords(
-      projection,
-      operation,
-      getRecordOrigin(installation, operation, 'pending'),
-    );
-    const isIncludedIn = (document: Customer | Van | undefined): boolean =>
-      sequence <= (document?.postedSequences[installation.id] ?? 0);
-    if (effect.customerId && !isIncludedIn(customers.get(effect.customerId)))
-      addBalanceChange(projection, effect.customerId, effect);
-    if (!isIncludedIn(projection.van))
-      projection.van = applyToVan(projection.van, effect, tracksVanStock);
+): void {
+  function isIncludedIn(document: Customer | Van | undefined): boolean {
+    return sequence <= (document?.postedSequences[installation.id] ?? 0);
   }
-  return projection;
+
+  const effect = projectRecords(
+    projection,
+    operation,
+    getRecordOrigin(installation, operation, 'pending'),
+  );
+  if (effect.customerId && !isIncludedIn(customers.get(effect.customerId))) {
+    addBalanceChange(projection, effect.customerId, effect);
+  }
+  if (!isIncludedIn(projection.van)) {
+    projection.van = applyToVan(projection.van, effect, tracksVanStock);
+  }
 }
 
 function addBalanceChange(
-  { balanceChanges }: Projection,
+  { balanceChanges }: MutableProjection,
   customerId: string,
   { chargedAmount = 0, payments = [] }: OperationEffect,
 ): void {

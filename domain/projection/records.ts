@@ -14,11 +14,11 @@ import type {
   OperationOf,
   VisitReference,
 } from '../types';
-import type { OperationEffect, Projection } from './types';
+import type { OperationEffect, MutableProjection } from './types';
 
 /** Adds the records of `operation` to `projection`, unless they were pulled. Returns its effect. */
 export function projectRecords(
-  projection: Projection,
+  projection: MutableProjection,
   operation: Operation,
   origin: RecordOrigin,
 ): OperationEffect {
@@ -62,7 +62,7 @@ export function projectRecords(
 }
 
 function projectIssue(
-  projection: Projection,
+  projection: MutableProjection,
   operation: OperationOf<'issueInvoice'>,
   origin: RecordOrigin,
 ): OperationEffect {
@@ -81,7 +81,7 @@ function projectIssue(
 }
 
 function projectVoid(
-  projection: Projection,
+  projection: MutableProjection,
   operation: OperationOf<'voidInvoice'>,
   origin: RecordOrigin,
 ): OperationEffect {
@@ -111,7 +111,7 @@ function projectVoid(
 }
 
 function projectCreditNote(
-  projection: Projection,
+  projection: MutableProjection,
   operation: OperationOf<'issueCreditNote'>,
   origin: RecordOrigin,
 ): OperationEffect {
@@ -138,7 +138,7 @@ function addRecord<Document extends DelegateRecord>(
 }
 
 function projectVisit(
-  projection: Projection,
+  projection: MutableProjection,
   { tourId, visitId }: VisitReference,
   at: EpochMs,
 ): void {

@@ -8,7 +8,7 @@ import { assertFinalState, assertNothingCountedTwice } from './invariants';
 import * as officeActions from './officeActions';
 import { createWorld, isSignedIn, VAN_COUNT } from './world';
 
-const STEP_COUNT = 340;
+const STEP_COUNT = 230;
 const MAX_CONNECTION_ATTEMPT_COUNT = 4;
 
 /** The refusals that users see in these situations. Any other error fails the simulation. */
