@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { firestore } from '@/functions/src/common/admin';
 import { writeOpeningBalance } from '@/functions/src/posting/customerBalances';
@@ -82,6 +82,16 @@ describe('the supervisor', () => {
     await fixture.office.callFunction('approveSettlement', { id, note: null });
 
     expect(await getServerStock()).toEqual({});
+  });
+
+  it('adds a scanned product to a load', async () => {
+    await openVan();
+    await pressButton('Load');
+    await screen.findByRole('button', { name: 'Scan products' });
+
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing', { nativeEvent: { text: 'BEV-001' } });
+
+    expect(await screen.findByLabelText('Quantity of Orange juice: 1')).toBeOnTheScreen();
   });
 
   it('keeps a load that cannot be saved offline', async () => {
