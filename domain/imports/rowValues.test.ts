@@ -1,4 +1,4 @@
-import type { Cell } from './cells';
+import { escapeCellText, type Cell } from './cells';
 import type { ImportKind } from './fields';
 import { suggestMapping } from './mapping';
 import { catchRowError } from './rowErrors';
@@ -63,6 +63,10 @@ describe('cell values', () => {
     expect(readRow('customers', { Phone: '0501234567' })).toEqual({ phone: '0501234567' });
   });
 
+  it('reads a zero-padded amount as its value', () => {
+    expect(readRow('products', { Price: '00123' })).toEqual({ unitPrice: 12_300 });
+  });
+
   it('keeps an apostrophe that belongs to a name', () => {
     expect(readRow('customers', { Name: "'t Hoekje" })).toEqual({ name: "'t Hoekje" });
   });
@@ -85,5 +89,50 @@ describe('cell values', () => {
     expect(readRow('products', row)).toMatchObject({
       problem: { message: `importProblems.cell.${messageName}` },
     });
+  });
+});
+
+describe('a formula error', () => {
+  const message = 'importProblems.cell.formulaError';
+
+  it.each([
+    '#N/A',
+    '#REF!',
+    '#DIV/0!',
+    '#VALUE!',
+    '#NAME?',
+    '#NUM!',
+    '#NULL!',
+    '#SPILL!',
+    'Err:502',
+  ])('rejects the barcode %s', (cell) => {
+    expect(readRow('products', { Barcode: cell })).toMatchObject({
+      problem: { field: 'barcode', message },
+    });
+  });
+
+  it.each(['Name', 'Credit limit', 'Opening balance date', 'Latitude'])(
+    'is rejected under %s',
+    (header) => {
+      expect(readRow('customers', { [header]: '#N/A' })).toMatchObject({ problem: { message } });
+    },
+  );
+
+  it('is rejected in one part of a joined address', () => {
+    expect(readRow('customers', { Address: '1 Bay Road', City: '#REF!' })).toMatchObject({
+      problem: { field: 'address', message },
+    });
+  });
+
+  it('is ignored in an unmapped column', () => {
+    expect(readRow('products', { SKU: 'A-1', Margin: '#DIV/0!' })).toEqual({ sku: 'A-1' });
+  });
+
+  it('does not include other text that starts with #', () => {
+    expect(readRow('products', { SKU: '#REF-1' })).toEqual({ sku: '#REF-1' });
+  });
+
+  it('does not include stored text that an export has escaped', () => {
+    expect(readRow('products', { Name: escapeCellText('#N/A') })).toEqual({ name: '#N/A' });
   });
 });

@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { isAmbiguous, listReadings, type CellFormat } from './cellFormats';
 import {
+  isFormulaError,
   isScientificNotation,
   parseBarcodeCell,
   selectCell,
@@ -79,6 +80,10 @@ function createFieldReader(
   // Dates, prices and classes repeat throughout a column.
   const parseColumnCell = memoize((cell: Cell) => parseCell(cell, column));
   return (cells) => {
+    const hasFormulaError = source.columnIndexes.some((index) =>
+      isFormulaError(cells[index] ?? ''),
+    );
+    if (hasFormulaError) rejectCell(column, 'formulaError');
     const cell = selectCell(cells, source.columnIndexes);
     if (cell === '') return field.isErasable ? null : undefined;
     return parseColumnCell(cell);

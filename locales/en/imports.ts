@@ -161,6 +161,7 @@ export const importTexts = {
       dateAmbiguous: 'Choose whether the day or the month comes first',
       coordinate: 'Enter decimal degrees, like 21.54',
       boolean: 'Enter yes or no',
+      formulaError: 'A formula has an error or no result. Correct it and save the file again',
       scientific: 'The spreadsheet shortened this number. Format the column as text',
     },
     unknownPosClass: 'There is no such POS class',

@@ -116,6 +116,10 @@ describe('a text file', () => {
       }),
     );
   });
+
+  it('keeps a formula error distinct from an empty cell', async () => {
+    expect(await readCells('SKU,Name,Barcode\nA,N/A, #N/A ')).toEqual([['A', '', '#N/A']]);
+  });
 });
 
 describe('a workbook', () => {

@@ -1,4 +1,5 @@
-import { unzipSync, zipSync } from 'fflate';
+import { mapValues } from 'es-toolkit';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type CellValue, type Sheet } from 'read-excel-file/universal';
 
 import { cleanCellText, isFilledCell, type Cell } from '@/domain/imports/cells';
@@ -6,10 +7,13 @@ import type { SheetRow } from '@/domain/imports/table';
 
 import { ImportFileError } from './importFileError';
 import { processInChunks, yieldToScreen, type TaskOptions } from './tasks';
+import { convertCellsToText, parsePaddingFormats } from './workbookXml';
 
 /** Enough for the row limit with every column filled. A phone holds all of it in memory. */
 const MAX_XML_BYTE_COUNT = 50_000_000;
 const XML_ENTRY_PATTERN = /\.(xml|rels)$/;
+const SHEET_DATA_PATTERN = /<(\w+:)?sheetData[\s>]/;
+const STYLES_ENTRY_PATTERN = /(^|\/)styles\d*\.xml$/;
 /** A spreadsheet shows 15 digits. Further ones are binary error, as in 0.30000000000000004. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
@@ -23,7 +27,7 @@ export async function readWorkbookSheets(
   bytes: Uint8Array,
   task: TaskOptions,
 ): Promise<WorkbookSheet[]> {
-  const archive = decompressArchive(bytes);
+  const archive = prepareArchive(bytes);
   await yieldToScreen(task, 0);
   const parsedSheets: Sheet[] = await readXlsxFile(archive).catch(throwWorkbookError);
 
@@ -40,10 +44,10 @@ export async function readWorkbookSheets(
 }
 
 /**
- * Returns the workbook as a ZIP archive without compression. read-excel-file inflates an entry of
- * 512 kB or more in a `Worker`, which Hermes does not have.
+ * Returns the workbook with converted sheets, as a ZIP archive without compression. read-excel-file
+ * inflates an entry of 512 kB or more in a `Worker`, which Hermes does not have.
  */
-function decompressArchive(bytes: Uint8Array): Uint8Array {
+function prepareArchive(bytes: Uint8Array): Uint8Array {
   let xmlByteCount = 0;
   try {
     const entries = unzipSync(bytes, {
@@ -57,10 +61,21 @@ function decompressArchive(bytes: Uint8Array): Uint8Array {
         return true;
       },
     });
-    return zipSync(entries, { level: 0 });
+    return zipSync(convertSheets(entries), { level: 0 });
   } catch (error) {
     return throwWorkbookError(error);
   }
+}
+
+function convertSheets(entries: Unzipped): Unzipped {
+  const stylesBytes = Object.entries(entries).find(([name]) =>
+    STYLES_ENTRY_PATTERN.test(name),
+  )?.[1];
+  const paddingFormats = parsePaddingFormats(stylesBytes ? strFromU8(stylesBytes) : '');
+  return mapValues(entries, (bytes) => {
+    const xml = strFromU8(bytes);
+    return SHEET_DATA_PATTERN.test(xml) ? strToU8(convertCellsToText(xml, paddingFormats)) : bytes;
+  });
 }
 
 function throwWorkbookError(cause: unknown): never {

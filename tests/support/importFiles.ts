@@ -1,3 +1,4 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import writeXlsxFile, { type SheetData } from 'write-excel-file/universal-single-thread';
 
 import type { PickedFile } from '@/platform/types';
@@ -17,6 +18,14 @@ export async function writeWorkbook(dataBySheetName: Record<string, SheetData>):
     dateFormat: 'dd/mm/yyyy',
   }));
   return Buffer.from(await writeXlsxFile(sheets).toArrayBuffer());
+}
+
+/** Returns a workbook with one row, for cells that write-excel-file cannot write. */
+export async function writeWorkbookFromXml(cellsXml: string): Promise<Uint8Array> {
+  const namespace = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
+  const sheetXml = `<worksheet xmlns="${namespace}" xmlns:x="${namespace}"><sheetData><row r="1">${cellsXml}</row></sheetData></worksheet>`;
+  const entries = unzipSync(await writeWorkbook({ List: [['A']] }));
+  return zipSync({ ...entries, 'xl/worksheets/sheet1.xml': strToU8(sheetXml) });
 }
 
 export function createProductCsv(rowCount: number) {
