@@ -15,7 +15,7 @@ export interface TourSchedule {
   endDate: BusinessDate | null;
 }
 
-export function getWeekday(date: BusinessDate): number {
+function getWeekday(date: BusinessDate): number {
   return parseBusinessDate(date).getDay();
 }
 

@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { createCustomer } from '@/domain/customers';
 import { toBusinessDate } from '@/domain/dates';
 import { createPlannedTour } from '@/domain/tourAssignment';
 import type { Company, Customer, Device, PosClass, Product, Tour, User } from '@/domain/types';
@@ -81,25 +82,19 @@ export function buildProduct(fields: Fields<Product, 'companyId'>): Product {
 }
 
 export function buildCustomer(fields: Fields<Customer, 'companyId' | 'posClassId'>): Customer {
-  return {
+  const input = {
     id: randomUUID(),
     name: 'Palm Grocery',
     code: null,
+    posClassId: fields.posClassId,
     address: '18 Harbour Road',
     lat: null,
     lng: null,
     phone: null,
     taxNumber: null,
     creditLimit: null,
-    balance: 0,
-    postedSequences: {},
-    recentCharges: {},
-    hasFinancialRecords: false,
-    archived: false,
-    deleted: false,
-    previousValues: [],
-    ...fields,
   };
+  return { ...createCustomer(input, fields.companyId), ...fields };
 }
 
 /** Returns a planned tour for today that visits `customers` in order. */

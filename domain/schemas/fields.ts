@@ -27,7 +27,7 @@ export const uuidSchema = string()
 export const emptyRequestSchema = object({});
 export const idRequestSchema = object({ id: idSchema });
 
-export function createTextSchema(maxLength: number): StringSchema<string> {
+function createTextSchema(maxLength: number): StringSchema<string> {
   return string()
     .trim()
     .defined(REQUIRED_MESSAGE)
@@ -40,7 +40,7 @@ export function createRequiredTextSchema(maxLength: number): StringSchema<string
 }
 
 /** Empty text becomes `null`. */
-export function createOptionalTextSchema(maxLength: number): StringSchema<string | null> {
+function createOptionalTextSchema(maxLength: number): StringSchema<string | null> {
   return createTextSchema(maxLength)
     .transform((text: unknown) => (text === '' ? null : text))
     .nullable();

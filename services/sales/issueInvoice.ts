@@ -42,7 +42,7 @@ export async function issueInvoice(
     .catch((error: unknown) => dependencies.reportError(error, 'drafts'));
 }
 
-export function checkCreditSale(
+function checkCreditSale(
   workspace: DelegateWorkspace,
   customerId: string,
   total: MinorUnits,

@@ -2,15 +2,13 @@ import { DAY_MS, toBusinessDate } from '@/domain/dates';
 import { calculateMoneyDifferences } from '@/domain/settlements';
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { createCompanyFixture, signInClient, STANDARD_TOTAL } from '@/tests/support/company';
-import { createLoadedVanFixture } from '@/tests/support/loadedVan';
+import { buildStockCount, createLoadedVanFixture } from '@/tests/support/vanFixtures';
 import { postModifiedOperation } from '@/tests/support/scenarios';
 import { getServerBalance, getServerDocument, listServerDocuments } from '@/tests/support/server';
 
 function countCartons({ handheld, product }, countedQty) {
   return handheld.submitSettlement({
-    stockCounts: [
-      { productId: product.id, productName: product.name, unit: product.unit, countedQty },
-    ],
+    stockCounts: [buildStockCount(product, countedQty)],
   });
 }
 
@@ -19,8 +17,8 @@ async function syncSettlement({ handheld }, { id }) {
   return getServerDocument('settlements', id);
 }
 
-function approveSettlement({ supervisorClient }, { id }) {
-  return supervisorClient.callFunction('approveSettlement', { id, note: 'Counted together' });
+function approveSettlement({ office }, { id }) {
+  return office.callFunction('approveSettlement', { id, note: 'Counted together' });
 }
 
 async function createPaymentFixture() {
@@ -36,7 +34,7 @@ async function createPaymentFixture() {
     businessDate: toBusinessDate(Date.now()),
   };
   const reversePayment = (fields = {}) =>
-    fixture.supervisorClient.callFunction('reversePayment', { ...reversalRequest, ...fields });
+    fixture.office.callFunction('reversePayment', { ...reversalRequest, ...fields });
   return { ...fixture, payment, reversalRequest, reversePayment };
 }
 
@@ -167,9 +165,9 @@ describe('goods', () => {
 it("refuses an approval by another company's supervisor", async () => {
   const fixture = await createLoadedVanFixture();
   const settlement = await syncSettlement(fixture, await countCartons(fixture, 9));
-  const supervisorClient = await signInClient((await createCompanyFixture()).supervisor);
+  const office = await signInClient((await createCompanyFixture()).supervisor);
 
-  await expect(approveSettlement({ supervisorClient }, settlement)).rejects.toMatchObject({
+  await expect(approveSettlement({ office }, settlement)).rejects.toMatchObject({
     code: 'notFound',
   });
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { createCompanyFixture, createHandheldFixture } from '@/tests/support/company';
-import { createLoadedVanFixture } from '@/tests/support/loadedVan';
+import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 import { createRejectedInvoice } from '@/tests/support/scenarios';
 import { listServerDocuments, updateServerDocument } from '@/tests/support/server';
 
@@ -72,7 +72,7 @@ it.each(['accepted', 'dismissed'])(
     const fixture = await createLoadedVanFixture();
     const { rejectionId } = await createRejectedInvoice(fixture);
 
-    await fixture.supervisorClient.callFunction('resolveRejection', {
+    await fixture.office.callFunction('resolveRejection', {
       rejectionId,
       decision,
       note: 'Checked',

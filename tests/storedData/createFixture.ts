@@ -10,7 +10,7 @@ import { setDraftQuantity } from '@/services/sales/drafts';
 import { retryInvoice, voidInvoice } from '@/services/sales/invoiceCorrections';
 import { endTour, skipVisit, startTour } from '@/services/sales/tours';
 import { addTour } from '@/tests/support/company';
-import { createLoadedVanFixture } from '@/tests/support/loadedVan';
+import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 import {
   getServerDocument,
   listServerDocuments,

@@ -4,22 +4,43 @@ import { createStockCount, createStockItem } from '@/domain/stockItems';
 import type { Product } from '@/domain/types';
 
 import { createHandheldFixture, signInClient } from './company';
+import { getServerDocument } from './server';
 
 /** A company that tracks van stock, whose van holds 10 × Orange juice and 6 × Mango nectar. */
 export async function createLoadedVanFixture() {
   const fixture = await createHandheldFixture({ company: { tracksVanStock: true } });
   const office = await signInClient(fixture.supervisor);
+  const { handheld, delegate, product, otherProduct } = fixture;
+
+  function transferStock(qty: number, fields = {}) {
+    return office.callFunction('transferStock', {
+      id: randomUUID(),
+      delegateId: delegate.id,
+      kind: 'load',
+      lines: [{ productId: product.id, qty }],
+      ...fields,
+    });
+  }
+
+  const lines = [
+    { productId: product.id, qty: 10 },
+    { productId: otherProduct.id, qty: 6 },
+  ];
   await office.callFunction('transferStock', {
     id: randomUUID(),
-    delegateId: fixture.delegate.id,
+    delegateId: delegate.id,
     kind: 'load',
-    lines: [
-      { productId: fixture.product.id, qty: 10 },
-      { productId: fixture.otherProduct.id, qty: 6 },
-    ],
+    lines,
   });
-  await fixture.handheld.runSync();
-  return { ...fixture, office };
+  await handheld.runSync();
+  return {
+    ...fixture,
+    office,
+    transferStock,
+    getHandheldVan: () => handheld.delegateWorkspace.delegate.projection.getState().van,
+    getServerVan: () => getServerDocument('vans', delegate.id),
+    getServerQty: async () => (await getServerDocument('vans', delegate.id)).stock[product.id] ?? 0,
+  };
 }
 
 export type LoadedVanFixture = Awaited<ReturnType<typeof createLoadedVanFixture>>;

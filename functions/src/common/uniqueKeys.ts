@@ -22,7 +22,7 @@ export function hashUniqueValue(value: string): string {
   return createHash('sha256').update(normalizeUniqueValue(value)).digest('hex');
 }
 
-export function getUniqueKeyId({ companyId, scope, value }: UniqueValue): string {
+function getUniqueKeyId({ companyId, scope, value }: UniqueValue): string {
   return `${companyId}_${scope}_${hashUniqueValue(value)}`;
 }
 

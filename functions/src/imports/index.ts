@@ -1,2 +1,0 @@
-export { importCustomers } from './importCustomers';
-export { importProducts } from './importProducts';

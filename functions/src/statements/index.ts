@@ -1,1 +1,0 @@
-export { getStatement } from './getStatement';
