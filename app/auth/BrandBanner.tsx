@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Gradient, Icon, Text } from '@/components/ui';
+import { Gradient, Icon, Text, useIsTallScreen } from '@/components/ui';
 import { radius, spacing, useColors } from '@/theme';
-
-const MIN_TALL_SCREEN_HEIGHT = 700;
 
 /** The header of the screens before the tabs. It shrinks when the form needs the space. */
 export function BrandBanner({
@@ -19,8 +17,7 @@ export function BrandBanner({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasRoomForLogo =
-    useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT && !isKeyboardVisible;
+  const hasRoomForLogo = useIsTallScreen() && !isKeyboardVisible;
   return (
     <Gradient style={[styles.banner, { paddingTop: insets.top + spacing.xl }]}>
       {hasRoomForLogo && (

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -48,6 +49,7 @@ export function MissingSettingsScreen({ names }: { names: string[] }): ReactElem
 function StandaloneScreen({ children }: { children: ReactNode }): ReactElement {
   return (
     <PaperProvider theme={darkTheme}>
+      <StatusBar style="light" />
       <View style={styles.standalone}>{children}</View>
     </PaperProvider>
   );

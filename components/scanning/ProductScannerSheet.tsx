@@ -1,7 +1,6 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 
-import { Button, Notice, playSuccessHaptic, Sheet } from '@/components/ui';
+import { Button, Notice, playErrorHaptic, playSuccessHaptic, Sheet } from '@/components/ui';
 import { t } from '@/lib/i18n';
 
 import { BarcodeScanner } from './BarcodeScanner';
@@ -24,7 +23,7 @@ export function ProductScannerSheet({ onScan, onClose }: ProductScannerSheetProp
       setAddedCount((count) => count + 1);
       playSuccessHaptic();
     } else {
-      void notificationAsync(NotificationFeedbackType.Error);
+      playErrorHaptic();
     }
   }
 

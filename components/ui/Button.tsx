@@ -39,13 +39,14 @@ export function Button({
   isLoading,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const buttonColors = { filled: colors.primary, tinted: getTint(colors[tone]), text: undefined };
+  // On iOS, Paper paints `buttonColor` on two layers, which would double a translucent tint.
+  const hasTint = variant === 'tinted' && !isDisabled;
   return (
     <PaperButton
       mode={variant === 'text' ? 'text' : 'contained'}
       compact
       icon={icon}
-      buttonColor={buttonColors[variant]}
+      buttonColor={variant === 'filled' ? colors.primary : colors.transparent}
       textColor={variant === 'filled' ? colors.onPrimary : colors[tone]}
       disabled={isDisabled}
       loading={isLoading}
@@ -55,7 +56,11 @@ export function Button({
       accessibilityLabel={label}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={styles.button}
-      contentStyle={[styles.content, variant !== 'text' && styles.paddedContent]}
+      contentStyle={[
+        styles.content,
+        variant !== 'text' && styles.paddedContent,
+        hasTint && { backgroundColor: getTint(colors[tone]) },
+      ]}
       labelStyle={[styles.label, variant === 'text' ? typography.label : typography.rowTitle]}
     >
       {label}
@@ -104,7 +109,7 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.card },
-  content: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  content: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, borderRadius: radius.card },
   paddedContent: { minHeight: 52, paddingHorizontal: spacing.xs },
   label: { letterSpacing: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

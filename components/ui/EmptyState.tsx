@@ -9,6 +9,7 @@ import { spacing, type Tone } from '@/theme';
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsTallScreen } from './useIsTallScreen';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -20,9 +21,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, tone, children }: EmptyStateProps): ReactElement {
+  const isTallScreen = useIsTallScreen();
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} tone={tone} size={96} />
+    <View style={[styles.container, isTallScreen && styles.tallContainer]}>
+      <IconCircle icon={icon} tone={tone} size={isTallScreen ? 96 : 56} />
       <Text variant="screenTitle" isCentered style={styles.title}>
         {title}
       </Text>
@@ -74,8 +76,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 56,
+    paddingVertical: spacing.md,
   },
+  tallContainer: { paddingVertical: 56 },
   title: { marginTop: spacing.sm },
   actions: { marginTop: spacing.sm, minWidth: 200, gap: spacing.sm },
 });

@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { radius, shadows, spacing, useColors, type Tone } from '@/theme';
 
+import { playErrorHaptic } from './haptics';
 import { IconCircle, type IconName } from './Icon';
 import { RowContent } from './ListRow';
 import { TONE_ICONS } from './Notice';
@@ -25,11 +25,7 @@ export function showToast(content: ToastContent): void {
   const isError = content.tone === 'danger';
   Toast.show({ type: 'themed', props: content, visibilityTime: isError ? 6_000 : 2_500 });
   AccessibilityInfo.announceForAccessibility(content.title);
-  if (isError) void notificationAsync(NotificationFeedbackType.Error);
-}
-
-export function playSuccessHaptic(): void {
-  void notificationAsync(NotificationFeedbackType.Success);
+  if (isError) playErrorHaptic();
 }
 
 export function ToastHost(): ReactElement {

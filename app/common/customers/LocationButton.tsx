@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { Button, IconButton, Notice } from '@/components/ui';
 import { usePlatform } from '@/hooks/services';
@@ -17,7 +16,7 @@ export function LocationButton({
 }): ReactElement {
   const platform = usePlatform();
   const [failure, setFailure] = useState<LocationFailure | null>(null);
-  const settingsAction = useAction(() => Linking.openSettings());
+  const settingsAction = useAction(platform.openAppSettings);
   const locateAction = useAction(async () => {
     setFailure(null);
     const result = await platform.getCurrentLocation();

@@ -1,8 +1,14 @@
-import { selectionAsync } from 'expo-haptics';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { QuantitySheet } from '@/components/QuantitySheet';
-import { Button, EmptyState, ItemList, NoMatchState, showToast } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ItemList,
+  NoMatchState,
+  playSelectionHaptic,
+  showToast,
+} from '@/components/ui';
 import type { Product } from '@/domain/types';
 import { useDelegateWorkspace } from '@/hooks/services';
 import { useOwnVanStock } from '@/hooks/vanStock';
@@ -37,7 +43,7 @@ export function ProductList({ target, ...props }: ProductListProps): ReactElemen
   );
   const changeQuantity = useCallback(
     (product: Product, qty: number) => {
-      void selectionAsync();
+      playSelectionHaptic();
       setDraftQuantity(workspace, target, product, qty).catch((error: unknown) =>
         showToast({ tone: 'danger', title: getErrorText(error) }),
       );

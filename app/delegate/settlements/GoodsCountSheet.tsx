@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import {
   EmptyState,
   ItemList,
   NoMatchState,
+  playSelectionHaptic,
   SearchField,
   Sheet,
   Text,
@@ -37,7 +37,7 @@ export function GoodsCountSheet({ goodsCount, onClose }: GoodsCountSheetProps): 
     .map((product) => createStockItem(product, stock));
 
   function setCount({ id }: StockItem, countedQty: number): void {
-    void selectionAsync();
+    playSelectionHaptic();
     changeQuantities({ ...quantities, [id]: countedQty });
   }
 
