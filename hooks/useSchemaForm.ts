@@ -1,8 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
+  type FieldError,
+  type FieldErrors,
   type FieldPath,
   type FieldValues,
   type Resolver,
@@ -11,6 +13,7 @@ import {
 import type { TextInputProps } from 'react-native';
 import type { AnyObjectSchema, InferType } from 'yup';
 
+import { showToast } from '@/components/ui';
 import { AppError, getErrorCode } from '@/domain/errors';
 import { getErrorCodeText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
@@ -35,7 +38,7 @@ export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Va
   isSubmitting: boolean;
   /** True while leaving would lose input. False during `onSubmit`, so that it can navigate. */
   hasUnsavedInput: boolean;
-  /** The text of a failure that belongs to no field. */
+  /** A failure that belongs to no field, or a pointer to an error that can be out of view. */
   errorMessage: string | null;
 }
 
@@ -54,10 +57,21 @@ export function useSchemaForm<Schema extends AnyObjectSchema, Values extends Fie
     defaultValues: defaultValues as DefaultValues<Values>,
   });
 
+  // The user can leave while `onSubmit` runs; its failure is then shown as a toast.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   function showFailure(error: unknown): void {
     const code = getErrorCode(error);
     if (code === 'unexpected') reportError(error, 'form');
-    if (error instanceof AppError && error.field !== null && error.field in defaultValues) {
+    if (!isMounted.current) {
+      showToast({ tone: 'danger', title: t('common.saveFailed'), message: getErrorCodeText(code) });
+    } else if (error instanceof AppError && error.field !== null && error.field in defaultValues) {
       form.setError(
         error.field as FieldPath<Values>,
         { message: `errors.${code}` },
@@ -79,7 +93,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema, Values extends Fie
     isSubmitRunning.current = false;
   }
 
-  const { isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
   return {
     ...form,
     submit: () => void submitForm(),
@@ -90,6 +104,11 @@ export function useSchemaForm<Schema extends AnyObjectSchema, Values extends Fie
     }),
     isSubmitting,
     hasUnsavedInput: isDirty && !isSubmitting,
-    errorMessage,
+    errorMessage: errorMessage ?? (hasUnfocusableError(errors) ? t('common.checkFields') : null),
   };
+}
+
+/** An invalid text field scrolls into view by taking the focus. A choice or a date field cannot. */
+function hasUnfocusableError(errors: FieldErrors): boolean {
+  return Object.values(errors).some((error) => error && !(error as FieldError).ref?.focus);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EmailField, FormError } from '@/components/form';
-import { Button, Sheet, showToast, Text } from '@/components/ui';
+import { EmailField, SubmitActions } from '@/components/form';
+import { Sheet, showToast, Text } from '@/components/ui';
 import { passwordResetSchema } from '@/domain/schemas/session';
 import { useServices } from '@/hooks/services';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -36,14 +36,7 @@ export function PasswordResetSheet({
     <Sheet
       title={t('signIn.reset.title')}
       onClose={onClose}
-      footer={
-        <Button
-          icon="send"
-          label={t('signIn.reset.submit')}
-          onPress={form.submit}
-          isLoading={form.isSubmitting}
-        />
-      }
+      footer={<SubmitActions form={form} icon="send" label={t('signIn.reset.submit')} />}
     >
       <Text color="textMuted">{t('signIn.reset.hint')}</Text>
       <EmailField
@@ -54,7 +47,6 @@ export function PasswordResetSheet({
         returnKeyType="send"
         onSubmitEditing={form.submit}
       />
-      <FormError message={form.errorMessage} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { FormError } from '@/components/form';
+import { SubmitActions } from '@/components/form';
 import { Button, Screen } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
@@ -29,8 +29,7 @@ export function RequiredFormScreen<Values extends FieldValues>({
   return (
     <Screen header={<BrandBanner title={title} subtitle={subtitle} />}>
       {children}
-      <FormError message={form.errorMessage} />
-      <Button label={submitLabel} onPress={form.submit} isLoading={form.isSubmitting} />
+      <SubmitActions form={form} label={submitLabel} />
       <Button
         variant="text"
         label={t('account.signOut.action')}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import {
@@ -17,7 +17,7 @@ import {
 import { radius, spacing, typography, useColors } from '@/theme';
 
 import { FieldMessage } from './FieldMessage';
-import type { FieldProps } from './TextField';
+import type { DependencyProps, FieldProps } from './TextField';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option[];
@@ -76,16 +76,11 @@ export function SelectField<Values extends FieldValues>({
   const selectedLabel = options.find((option) => option.value === field.value)?.label;
   const outlineColor = fieldState.invalid ? 'danger' : 'textMuted';
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <View>
       <Touchable
         aria-label={selectedLabel ? `${label}: ${selectedLabel}` : label}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={[styles.outline, styles.select, { borderColor: colors[outlineColor] }]}
       >
         {selectedLabel ? (
@@ -121,13 +116,20 @@ export function SelectField<Values extends FieldValues>({
   );
 }
 
+interface SwitchFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, DependencyProps<Values> {
+  label: string;
+  hint?: string;
+}
+
 export function SwitchField<Values extends FieldValues>({
   control,
   name,
+  dependentNames,
   label,
   hint,
-}: FieldProps<Values> & { label: string; hint?: string }): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+}: SwitchFieldProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentNames } });
   const isOn = Boolean(field.value);
   const indicator = (
     <View aria-hidden style={styles.switchIndicator}>

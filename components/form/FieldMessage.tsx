@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { FieldError } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Notice, Text } from '@/components/ui';
 import { getValidationText } from '@/lib/errorText';
@@ -30,6 +30,10 @@ export function FieldMessage({
 
 /** A failure that belongs to no field. Put it next to the submit button, where it is visible. */
 export function FormError({ message }: { message: string | null }): ReactElement | null {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return message === null ? null : <Notice tone="danger" title={message} />;
 }
 

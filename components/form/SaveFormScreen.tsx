@@ -5,7 +5,7 @@ import { Screen, StackHeader } from '@/components/ui';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 
 import { DiscardGuard } from './DiscardGuard';
-import { SaveActions } from './SaveActions';
+import { SaveActions } from './SubmitActions';
 
 interface SaveFormScreenProps<Values extends FieldValues> {
   title: string;

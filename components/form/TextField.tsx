@@ -14,6 +14,11 @@ export interface FieldProps<Values extends FieldValues> {
   name: FieldPath<Values>;
 }
 
+export interface DependencyProps<Values extends FieldValues> {
+  /** The other fields that are validated again when this one changes. */
+  dependentNames?: FieldPath<Values>[];
+}
+
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Omit<TextInputProps, 'value' | 'onChangeText' | 'label' | 'theme'> & {
     label: string;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { TextField, type FieldProps } from '@/components/form';
@@ -18,11 +18,6 @@ export function BarcodeField<Values extends FieldValues>(
   const colors = useColors();
   const { field } = useController({ control: props.control, name: props.name });
   const [isScannerOpen, setIsScannerOpen] = useState(false);
-
-  function openScanner(): void {
-    Keyboard.dismiss();
-    setIsScannerOpen(true);
-  }
 
   function acceptCode(code: string): void {
     field.onChange(normalizeBarcode(code));
@@ -45,7 +40,7 @@ export function BarcodeField<Values extends FieldValues>(
             size={20}
             color={colors.accent}
             accessibilityLabel={t('scanner.scanBarcode')}
-            onPress={openScanner}
+            onPress={() => setIsScannerOpen(true)}
             forceTextInputFocus={false}
             style={styles.scanButton}
           />

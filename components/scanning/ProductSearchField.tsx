@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { IconButton, playSuccessHaptic, SearchField, showToast } from '@/components/ui';
 import { t } from '@/lib/i18n';
@@ -27,11 +26,6 @@ export function ProductSearchField({ onAddUnit, ...props }: ProductSearchFieldPr
     return true;
   }
 
-  function openScanner(): void {
-    Keyboard.dismiss();
-    setIsScannerOpen(true);
-  }
-
   return (
     <>
       <SearchField
@@ -42,7 +36,7 @@ export function ProductSearchField({ onAddUnit, ...props }: ProductSearchFieldPr
             icon="maximize"
             color="accent"
             label={t('scanner.scanProducts')}
-            onPress={openScanner}
+            onPress={() => setIsScannerOpen(true)}
           />
         }
       />

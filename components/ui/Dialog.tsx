@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
 import { radius, spacing, useColors, type Tone } from '@/theme';
@@ -36,11 +37,13 @@ export function Dialog({
   isLoading,
   children,
 }: DialogProps): ReactElement {
-  useEffect(() => Keyboard.dismiss(), []);
+  const insets = useSafeAreaInsets();
+  // Not a percentage: on iOS, Paper applies it inside a wrapper that is as high as the content.
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - 2 * spacing.xl;
   return (
     <Overlay
       onDismiss={onCancel}
-      contentStyle={[styles.dialog, { backgroundColor: useColors().surface }]}
+      contentStyle={[styles.dialog, { backgroundColor: useColors().surface, maxHeight }]}
     >
       <ScrollView
         role="alertdialog"
@@ -88,7 +91,7 @@ export function DiscardDialog(props: Pick<DialogProps, 'onConfirm' | 'onCancel'>
 }
 
 const styles = StyleSheet.create({
-  dialog: { margin: spacing.xl, borderRadius: radius.dialog, maxHeight: '90%' },
+  dialog: { margin: spacing.xl, borderRadius: radius.dialog },
   content: { padding: spacing.xl, gap: spacing.xl },
   summary: { alignItems: 'center', gap: spacing.sm },
 });

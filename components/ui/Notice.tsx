@@ -23,7 +23,7 @@ interface NoticeProps {
   trailing?: ReactNode;
 }
 
-/** A message inside the content, which a screen reader announces when it appears. */
+/** A message inside the content, which is a live region for Android's screen reader. */
 export function Notice({
   tone,
   title,

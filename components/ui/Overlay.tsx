@@ -1,5 +1,12 @@
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { create } from 'zustand';
 
@@ -21,8 +28,13 @@ interface OverlayProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** The base of sheets and dialogs. The backdrop and Android's back button dismiss it. */
+/**
+ * The base of sheets and dialogs. It takes the focus from the field that it covers. The backdrop
+ * and Android's back button dismiss it.
+ */
 export function Overlay({ onDismiss, children, style, contentStyle }: OverlayProps): ReactElement {
+  // A layout effect runs before the portal mounts `children`, so their `autoFocus` still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     useOverlayCount.setState((count) => count + 1);
     return () => useOverlayCount.setState((count) => count - 1);

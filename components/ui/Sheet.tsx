@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { ANIMATION_DURATION_MS, radius, spacing, useColors } from '@/theme';
 import { IconButton } from './Button';
 import { DiscardDialog } from './Dialog';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { HasFooterContext } from './useBottomInset';
 
@@ -93,13 +94,7 @@ function SheetPanel({
           <View style={styles.fill}>{children}</View>
         </HasFooterContext>
       ) : (
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
@@ -124,12 +119,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   fill: { flex: 1 },
-  content: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-    gap: spacing.md,
-  },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

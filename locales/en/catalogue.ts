@@ -82,7 +82,6 @@ export const catalogueTexts = {
     editTitle: 'Edit customer',
     name: 'Name',
     posClass: 'POS class',
-    choosePosClass: 'Choose a POS class',
     noPosClasses: 'No POS classes yet',
     noPosClassesHint: 'Every customer needs one. An admin adds them.',
     address: 'Address',

@@ -11,7 +11,6 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
-  moreActions: 'More actions',
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
@@ -21,6 +20,8 @@ export const common = {
   loadFailed: 'Could not load',
   staleData: 'Could not refresh. This is the last data received.',
   saveNeedsConnection: 'Saving needs a connection. Your input is kept.',
+  saveFailed: 'Could not save',
+  checkFields: 'Check the fields marked above.',
   noMatch: { title: 'No matches', hint: 'Check the spelling, or change the filters.' },
   discard: {
     title: 'Discard changes?',
@@ -33,7 +34,12 @@ export const common = {
     offlineHint: 'Saved data stays available.',
     online: 'Back online',
   },
-  datePicker: { selectDate: 'Select date', selectRange: 'Select dates', apply: 'Apply' },
+  datePicker: {
+    selectDate: 'Select date',
+    selectRange: 'Select dates',
+    apply: 'Apply',
+    chooseDate: 'Choose a date',
+  },
   tabs: {
     Today: 'Today',
     Customers: 'Customers',

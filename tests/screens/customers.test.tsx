@@ -165,13 +165,13 @@ describe('the customer form', () => {
     await waitFor(() => expect(screen.queryByText(/^Enter both/)).not.toBeOnTheScreen());
   });
 
-  it('names a missing POS class beside the Save button', async () => {
+  it('points to a missing POS class beside the Save button', async () => {
     await openCustomers(await createCompanyFixture());
     await pressButton('Add customer');
 
     await pressButton('Save');
 
-    expect(await screen.findByText('Choose a POS class')).toBeOnTheScreen();
+    expect(await screen.findByText('Check the fields marked above.')).toBeOnTheScreen();
   });
 
   it('keeps the input of an offline save', async () => {

@@ -1,18 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { DecimalField, DiscardGuard, SwitchField, TextField, SaveActions } from '@/components/form';
+import { DecimalField, SaveFormScreen, SwitchField, TextField } from '@/components/form';
 import { BarcodeField } from '@/components/scanning/BarcodeField';
-import { Screen, showToast, StackHeader } from '@/components/ui';
+import { showToast } from '@/components/ui';
 import { toDecimalString } from '@/domain/money';
 import { productFieldsSchema } from '@/domain/schemas/catalogue';
 import { useMutatingCall } from '@/hooks/callables';
 import { useReplica } from '@/hooks/replica';
 import { useCompany, useWorkspace } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 
-export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductForm'>): ReactElement {
+export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactElement {
+  const closeScreen = useCloseScreen();
   const { dependencies } = useWorkspace();
   const { currency } = useCompany();
   const saveProduct = useMutatingCall('saveProduct');
@@ -31,13 +33,13 @@ export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductFor
     async onSubmit(fields) {
       await saveProduct({ ...fields, id });
       showToast({ tone: 'success', title: t('productForm.saved') });
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   const title = t(route.params ? 'productForm.editTitle' : 'productForm.addTitle');
 
   return (
-    <Screen header={<StackHeader title={title} />} footer={<SaveActions form={form} />}>
+    <SaveFormScreen title={title} form={form}>
       <TextField
         control={form.control}
         name="name"
@@ -75,7 +77,6 @@ export function ProductFormScreen({ route, navigation }: ScreenProps<'ProductFor
         label={t('productForm.active')}
         hint={t('productForm.activeHint')}
       />
-      <DiscardGuard isDirty={form.hasUnsavedInput} />
-    </Screen>
+    </SaveFormScreen>
   );
 }

@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import type { ScreenProps } from '@/app/navigation/types';
 import { SaveFormScreen, SwitchField, TextField } from '@/components/form';
 import { SectionHeader, showToast } from '@/components/ui';
 import { companySettingsSchema } from '@/domain/schemas/organization';
 import { useMutatingCall } from '@/hooks/callables';
 import { useDocumentsQuery } from '@/hooks/documents';
 import { useCompany } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 
 import { CompanyFields } from './CompanyFields';
 
-export function CompanySettingsScreen({
-  navigation,
-}: ScreenProps<'CompanySettings'>): ReactElement {
+export function CompanySettingsScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const company = useCompany();
   const hasInvoices = useHasDocuments('invoices');
   const hasPayments = useHasDocuments('payments');
@@ -36,7 +35,7 @@ export function CompanySettingsScreen({
     async onSubmit(settings) {
       await saveCompanySettings(settings);
       showToast({ tone: 'success', title: t('common.saved') });
-      navigation.goBack();
+      closeScreen();
     },
   });
   // A currency that was edited before the queries resolved stays editable, so it can be restored.

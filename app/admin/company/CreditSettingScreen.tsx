@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '@/app/navigation/types';
 import { SaveFormScreen, RadioField } from '@/components/form';
 import { Notice, SectionHeader, showToast } from '@/components/ui';
 import { creditPolicySchema } from '@/domain/schemas/organization';
 import { CREDIT_POLICIES } from '@/domain/types';
 import { useMutatingCall } from '@/hooks/callables';
 import { useCompany } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 
@@ -18,7 +18,8 @@ const POLICY_OPTIONS = CREDIT_POLICIES.map((value) => ({
   description: t(`creditSetting.descriptions.${value}`),
 }));
 
-export function CreditSettingScreen({ navigation }: ScreenProps<'CreditSetting'>): ReactElement {
+export function CreditSettingScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const { creditPolicy } = useCompany();
   const saveCreditPolicy = useMutatingCall('saveCreditPolicy');
   const form = useSchemaForm({
@@ -27,7 +28,7 @@ export function CreditSettingScreen({ navigation }: ScreenProps<'CreditSetting'>
     async onSubmit(request) {
       await saveCreditPolicy(request);
       showToast({ tone: 'success', title: t('common.saved') });
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -10,6 +10,7 @@ import { useMutatingCall } from '@/hooks/callables';
 import { useDevicesQuery } from '@/hooks/registeredDevices';
 import { useServices } from '@/hooks/services';
 import { useAction } from '@/hooks/useAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useUsersQuery } from '@/hooks/users';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
@@ -19,8 +20,9 @@ import { listUserOptions } from '../userOptions';
 const NO_DELEGATE_OPTION = { value: '', label: t('devices.noDelegate') };
 
 /** Registers a device, or corrects the label and the ID of one that has had no installation. */
-export function DeviceFormScreen({ navigation, route }: ScreenProps<'DeviceForm'>): ReactElement {
+export function DeviceFormScreen({ route }: ScreenProps<'DeviceForm'>): ReactElement {
   const { device, hardwareId = '' } = route.params;
+  const closeScreen = useCloseScreen();
   const { dependencies } = useServices();
   const devices = useDevicesQuery().data ?? [];
   const users = useUsersQuery().data ?? [];
@@ -38,7 +40,7 @@ export function DeviceFormScreen({ navigation, route }: ScreenProps<'DeviceForm'
     async onSubmit(request) {
       await saveDevice(request);
       showToast({ tone: 'success', title: t('common.saved') });
-      navigation.goBack();
+      closeScreen();
     },
   });
   const pasteAction = useAction(async () => {

@@ -1,8 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { FormError, SelectField } from '@/components/form';
-import { Button, EmptyState, Notice, Sheet } from '@/components/ui';
+import { SelectField, SubmitActions } from '@/components/form';
+import { EmptyState, Notice, Sheet } from '@/components/ui';
 import type { PersonRequest } from '@/domain/api/organization';
 import { countActiveDelegates, type Person } from '@/domain/people';
 import { personSchema } from '@/domain/schemas/organization';
@@ -36,7 +35,6 @@ export function AccessChangeSheet({
     defaultValues: { replacementSupervisorId: '' },
     onSubmit: (replacement) => onConfirm({ ...request, ...replacement }),
   });
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Sheet
@@ -44,16 +42,12 @@ export function AccessChangeSheet({
       subtitle={person.name}
       onClose={onClose}
       footer={
-        <>
-          <FormError message={form.errorMessage} />
-          <Button
-            variant={isDeactivation ? 'tinted' : 'filled'}
-            tone="danger"
-            label={t(isDeactivation ? 'people.deactivate' : 'people.changeRole')}
-            onPress={form.submit}
-            isLoading={form.isSubmitting}
-          />
-        </>
+        <SubmitActions
+          form={form}
+          variant={isDeactivation ? 'tinted' : 'filled'}
+          tone="danger"
+          label={t(isDeactivation ? 'people.deactivate' : 'people.changeRole')}
+        />
       }
     >
       {isDeactivation && (

@@ -8,6 +8,7 @@ import { hasActiveRole } from '@/domain/people';
 import { personSchema } from '@/domain/schemas/organization';
 import { useMutatingCall } from '@/hooks/callables';
 import { useServices } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 
@@ -17,8 +18,9 @@ import { createNewPersonValues, toPersonValues } from './personFormValues';
 import { RoleFields } from './RoleFields';
 import { TemporaryPasswordSheet, type TemporaryCredentials } from './TemporaryPasswordSheet';
 
-export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'>): ReactElement {
+export function PersonFormScreen({ route }: ScreenProps<'PersonForm'>): ReactElement {
   const { person, initialRole = 'delegate' } = route.params;
+  const closeScreen = useCloseScreen();
   const { dependencies } = useServices();
   const savePerson = useMutatingCall('savePerson');
   const [credentials, setCredentials] = useState<TemporaryCredentials | null>(null);
@@ -30,7 +32,7 @@ export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'
   async function submitRequest(request: PersonRequest): Promise<void> {
     const { temporaryPassword } = await savePerson(request);
     showToast({ tone: 'success', title: t('common.saved') });
-    if (temporaryPassword === null) navigation.goBack();
+    if (temporaryPassword === null) closeScreen();
     else setCredentials({ name: request.name, email: request.email, temporaryPassword });
   }
 
@@ -83,9 +85,7 @@ export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'
           onClose={() => setPendingRequest(null)}
         />
       )}
-      {credentials && (
-        <TemporaryPasswordSheet credentials={credentials} onClose={() => navigation.goBack()} />
-      )}
+      {credentials && <TemporaryPasswordSheet credentials={credentials} onClose={closeScreen} />}
     </SaveFormScreen>
   );
 }

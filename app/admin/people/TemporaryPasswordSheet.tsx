@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CopyButton } from '@/components/CopyButton';
 import { Button, FigureRow, Notice, Sheet, Text } from '@/components/ui';
@@ -22,7 +22,6 @@ export function TemporaryPasswordSheet({
   onClose,
 }: TemporaryPasswordSheetProps): ReactElement {
   const colors = useColors();
-  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Sheet
       title={t('people.password.title')}

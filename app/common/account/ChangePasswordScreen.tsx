@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '@/app/navigation/types';
 import { SaveFormScreen } from '@/components/form';
 import { showToast } from '@/components/ui';
 import { passwordChangeSchema } from '@/domain/schemas/session';
 import { useWorkspace } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 import { changePassword } from '@/services/session/passwords';
 
 import { EMPTY_PASSWORD_CHANGE, PasswordChangeFields } from './PasswordChangeFields';
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const workspace = useWorkspace();
   const form = useSchemaForm({
     schema: passwordChangeSchema,
@@ -19,7 +20,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     async onSubmit({ currentPassword, newPassword }) {
       await changePassword(workspace, currentPassword, newPassword);
       showToast({ tone: 'success', title: t('account.password.changed') });
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { DecimalField, DiscardGuard, FormError, TextField, SaveActions } from '@/components/form';
-import { Screen, SectionHeader, showToast, StackHeader } from '@/components/ui';
+import { DecimalField, SaveFormScreen, TextField } from '@/components/form';
+import { SectionHeader, showToast } from '@/components/ui';
 import { customerFormSchema } from '@/domain/schemas/catalogue';
 import { useMutatingCall } from '@/hooks/callables';
 import { useReplica } from '@/hooks/replica';
 import { useCompany, useWorkspace } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/lib/i18n';
@@ -16,10 +17,8 @@ import { createFormValues } from './customerFormValues';
 import { OpeningBalanceFields } from './OpeningBalanceFields';
 import { PosClassField } from './PosClassField';
 
-export function CustomerFormScreen({
-  route,
-  navigation,
-}: ScreenProps<'CustomerForm'>): ReactElement {
+export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): ReactElement {
+  const closeScreen = useCloseScreen();
   const { dependencies } = useWorkspace();
   const { currency } = useCompany();
   const today = useToday();
@@ -34,21 +33,14 @@ export function CustomerFormScreen({
       const openingDate = fields.openingBalance ? fields.openingDate : null;
       await saveCustomer({ ...fields, id, openingDate });
       showToast({ tone: 'success', title: t('customerForm.saved') });
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   const isNew = !route.params;
   const title = t(isNew ? 'customerForm.addTitle' : 'customerForm.editTitle');
-  // The POS class field cannot take focus, so its own error can be scrolled out of view.
-  const footer = (
-    <>
-      {form.formState.errors.posClassId && <FormError message={t('customerForm.choosePosClass')} />}
-      <SaveActions form={form} />
-    </>
-  );
 
   return (
-    <Screen header={<StackHeader title={title} />} footer={footer}>
+    <SaveFormScreen title={title} form={form}>
       <TextField
         control={form.control}
         name="name"
@@ -100,7 +92,6 @@ export function CustomerFormScreen({
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-      <DiscardGuard isDirty={form.hasUnsavedInput} />
-    </Screen>
+    </SaveFormScreen>
   );
 }

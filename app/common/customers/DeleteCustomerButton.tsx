@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Dialog, HeaderAction, showToast } from '@/components/ui';
@@ -7,6 +6,7 @@ import { getErrorCode } from '@/domain/errors';
 import type { Customer } from '@/domain/types';
 import { useMutatingCall } from '@/hooks/callables';
 import { useAction } from '@/hooks/useAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { isolateDirection } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
@@ -37,7 +37,7 @@ function DeleteCustomerDialog({
   customer: Customer;
   onClose(): void;
 }): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const routeNames = useCustomerRouteNames(customer.id);
   const deleteCustomer = useMutatingCall('deleteCustomer');
   // The server can have a record that was posted after the replica's last pull.
@@ -46,7 +46,7 @@ function DeleteCustomerDialog({
     try {
       await deleteCustomer({ id: customer.id });
       showToast({ tone: 'success', title: t('customerActions.deleted') });
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     } catch (error) {
       if (getErrorCode(error) !== 'customerHasRecords') throw error;
       setIsRefusedByServer(true);

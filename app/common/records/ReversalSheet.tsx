@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FormError, ReasonField } from '@/components/form';
-import { Button, Sheet, showToast, Text } from '@/components/ui';
+import { ReasonField, SubmitActions } from '@/components/form';
+import { Sheet, showToast, Text } from '@/components/ui';
 import { paymentReversalSchema } from '@/domain/schemas/officePosting';
 import type { Payment } from '@/domain/types';
 import { useMutatingCall } from '@/hooks/callables';
@@ -40,17 +40,13 @@ export function ReversalSheet({
   });
 
   const footer = (
-    <>
-      <FormError message={form.errorMessage} />
-      <Button
-        variant="tinted"
-        tone="danger"
-        icon="corner-up-left"
-        label={t('reversal.action')}
-        onPress={form.submit}
-        isLoading={form.isSubmitting}
-      />
-    </>
+    <SubmitActions
+      form={form}
+      variant="tinted"
+      tone="danger"
+      icon="corner-up-left"
+      label={t('reversal.action')}
+    />
   );
   return (
     <Sheet

@@ -7,6 +7,7 @@ import { useDrafts } from '@/hooks/delegateRecords';
 import { useReplica } from '@/hooks/replica';
 import { useDelegateWorkspace } from '@/hooks/services';
 import { useAction } from '@/hooks/useAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { addDraftUnit } from '@/services/sales/addDraftUnit';
@@ -21,6 +22,7 @@ export function InvoiceEditorScreen({
   route,
 }: ScreenProps<'InvoiceEditor'>): ReactElement {
   const target = route.params;
+  const closeScreen = useCloseScreen();
   const workspace = useDelegateWorkspace();
   const customerName = useReplica((replica) => replica.customers.get(target.customerId)?.name);
   // Only the count is selected here, so changing a quantity renders just its row and the totals.
@@ -33,7 +35,7 @@ export function InvoiceEditorScreen({
   const deleteAction = useAction(async () => {
     await workspace.delegate.drafts.removeDrafts([target.draftId]);
     setIsDeleteOpen(false);
-    navigation.goBack();
+    closeScreen();
   });
 
   function searchProducts(newQuery: string): void {

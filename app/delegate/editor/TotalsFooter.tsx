@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FigureList } from '@/components/records/DocumentCard';
@@ -37,11 +36,6 @@ export function TotalsFooter({
     currency,
   );
 
-  function openIssueSheet(): void {
-    Keyboard.dismiss();
-    setIsIssueOpen(true);
-  }
-
   return (
     <>
       {/* With the keyboard open, only the total is shown, to leave room for the search results. */}
@@ -50,7 +44,7 @@ export function TotalsFooter({
         icon="check"
         label={t('editor.issue')}
         isDisabled={lines.length === 0}
-        onPress={openIssueSheet}
+        onPress={() => setIsIssueOpen(true)}
       />
       {isIssueOpen && (
         <IssueSheet

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FormError, RadioField, TextField } from '@/components/form';
-import { Button, Sheet, showToast, Text } from '@/components/ui';
+import { RadioField, SubmitActions, TextField } from '@/components/form';
+import { Sheet, showToast, Text } from '@/components/ui';
 import { createChoiceSchema } from '@/domain/schemas/fields';
 import { voidInputSchema } from '@/domain/schemas/operations';
 import type { Invoice, MinorUnits } from '@/domain/types';
@@ -50,13 +50,12 @@ export function VoidSheet({ invoice, paidAmount, onClose }: VoidSheetProps): Rea
       onClose={onClose}
       isDirty={form.hasUnsavedInput}
       footer={
-        <Button
+        <SubmitActions
+          form={form}
           variant="tinted"
           tone="danger"
           icon="slash"
           label={t('invoices.void.action')}
-          onPress={form.submit}
-          isLoading={form.isSubmitting}
         />
       }
     >
@@ -75,7 +74,6 @@ export function VoidSheet({ invoice, paidAmount, onClose }: VoidSheetProps): Rea
           <RadioField control={form.control} name="refund" options={REFUND_OPTIONS} />
         </>
       )}
-      <FormError message={form.errorMessage} />
     </Sheet>
   );
 }

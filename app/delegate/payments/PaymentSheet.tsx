@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { DecimalField, FormError, SegmentedField, TextField } from '@/components/form';
-import { Button, Dialog, playSuccessHaptic, Sheet } from '@/components/ui';
+import { DecimalField, SegmentedField, SubmitActions, TextField } from '@/components/form';
+import { Dialog, playSuccessHaptic, Sheet } from '@/components/ui';
 import { toDecimalString } from '@/domain/money';
 import { calculateOverpayment } from '@/domain/payments';
 import { paymentInputSchema, type PaymentInput } from '@/domain/schemas/operations';
@@ -69,14 +69,7 @@ export function PaymentSheet({ target, invoice, onClose }: PaymentSheetProps): R
         subtitle={t('payment.balance', { amount: formatMoney(balance, currency) })}
         onClose={onClose}
         isDirty={form.hasUnsavedInput}
-        footer={
-          <Button
-            icon="check"
-            label={t('payment.submit')}
-            onPress={form.submit}
-            isLoading={form.isSubmitting}
-          />
-        }
+        footer={<SubmitActions form={form} icon="check" label={t('payment.submit')} />}
       >
         <DecimalField
           control={form.control}
@@ -93,7 +86,6 @@ export function PaymentSheet({ target, invoice, onClose }: PaymentSheetProps): R
           autoCorrect={false}
           returnKeyType="done"
         />
-        <FormError message={form.errorMessage} />
       </Sheet>
       {unconfirmedInput && (
         <Dialog

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FormError, ReasonField } from '@/components/form';
-import { Button, Sheet } from '@/components/ui';
+import { ReasonField, SubmitActions } from '@/components/form';
+import { Sheet } from '@/components/ui';
 import type { MinorUnits } from '@/domain/types';
 import { useCompany } from '@/hooks/services';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
@@ -20,17 +20,7 @@ interface ReturnReasonSheetProps {
 
 export function ReturnReasonSheet({ form, total, onClose }: ReturnReasonSheetProps): ReactElement {
   const amount = formatMoney(total, useCompany().currency);
-  const footer = (
-    <>
-      <FormError message={form.errorMessage} />
-      <Button
-        icon="check"
-        label={t('returns.issue')}
-        onPress={form.submit}
-        isLoading={form.isSubmitting}
-      />
-    </>
-  );
+  const footer = <SubmitActions form={form} icon="check" label={t('returns.issue')} />;
   return (
     <Sheet
       title={t('returns.reasonTitle')}

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { DiscardGuard } from '@/components/form';
@@ -41,11 +40,6 @@ export function ReturnScreen({ navigation, route }: ScreenProps<'Return'>): Reac
     },
   });
 
-  function openReasonSheet(): void {
-    Keyboard.dismiss();
-    setIsReasonOpen(true);
-  }
-
   return (
     <ListScreen
       header={
@@ -59,7 +53,7 @@ export function ReturnScreen({ navigation, route }: ScreenProps<'Return'>): Reac
           <SearchField placeholder={t('returns.search')} onSearch={setQuery} />
         )
       }
-      footer={credit && <CreditFooter credit={credit} onContinue={openReasonSheet} />}
+      footer={credit && <CreditFooter credit={credit} onContinue={() => setIsReasonOpen(true)} />}
     >
       <ReturnLineList
         invoice={invoice}

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui';
 import { GoodsCountCard } from '@/components/vans/GoodsCountCard';
@@ -12,18 +11,13 @@ export function GoodsSection({ goodsCount }: { goodsCount: GoodsCount }): ReactE
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isComplete = goodsCount.stockCounts.length > 0 && goodsCount.uncountedCount === 0;
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <GoodsCountCard counts={goodsCount.stockCounts} subtitle={describeCountProgress(goodsCount)}>
       <Button
         variant="tinted"
         icon="check-square"
         label={t(isComplete ? 'goodsCount.edit' : 'goodsCount.open')}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <GoodsCountSheet goodsCount={goodsCount} onClose={() => setIsSheetOpen(false)} />

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { FormError, RadioField, TextField } from '@/components/form';
-import { Button, Sheet, showToast, type IconName } from '@/components/ui';
+import { RadioField, SubmitActions, TextField } from '@/components/form';
+import { Sheet, showToast, type IconName } from '@/components/ui';
 import { skipInputSchema } from '@/domain/schemas/operations';
 import { SKIP_REASONS, type SkipReason, type Visit } from '@/domain/types';
 import { useDelegateWorkspace } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 import { skipVisit } from '@/services/sales/tours';
@@ -31,7 +31,7 @@ export function SkipSheet({
   visit: Visit;
   onClose(): void;
 }): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const workspace = useDelegateWorkspace();
   const form = useSchemaForm({
     schema: skipInputSchema,
@@ -40,7 +40,7 @@ export function SkipSheet({
       await skipVisit(workspace, { ...input, tourId, visitId: visit.id });
       showToast({ tone: 'warning', icon: 'skip-forward', title: t('visit.skipped') });
       onClose();
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -50,14 +50,7 @@ export function SkipSheet({
       subtitle={visit.customerName}
       onClose={onClose}
       isDirty={form.formState.dirtyFields.note}
-      footer={
-        <Button
-          icon="skip-forward"
-          label={t('visit.skipSubmit')}
-          onPress={form.submit}
-          isLoading={form.isSubmitting}
-        />
-      }
+      footer={<SubmitActions form={form} icon="skip-forward" label={t('visit.skipSubmit')} />}
     >
       <RadioField control={form.control} name="reason" options={REASON_OPTIONS} />
       <TextField
@@ -66,7 +59,6 @@ export function SkipSheet({
         label={t('visit.skipNote')}
         returnKeyType="done"
       />
-      <FormError message={form.errorMessage} />
     </Sheet>
   );
 }

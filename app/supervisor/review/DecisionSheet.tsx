@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FormError, TextField } from '@/components/form';
-import { Button, Sheet, showToast, Text } from '@/components/ui';
+import { SubmitActions, TextField } from '@/components/form';
+import { Sheet, showToast, Text } from '@/components/ui';
 import type { RejectionDecision } from '@/domain/api/review';
 import { rejectionDecisionSchema } from '@/domain/schemas/review';
 import type { Rejection } from '@/domain/types';
@@ -58,11 +58,10 @@ export function DecisionSheet({
       onClose={onClose}
       isDirty={form.hasUnsavedInput}
       footer={
-        <Button
+        <SubmitActions
+          form={form}
           {...BUTTON_APPEARANCES[decision]}
           label={t(`review.actions.${decision}`)}
-          onPress={form.submit}
-          isLoading={form.isSubmitting}
         />
       }
     >
@@ -74,7 +73,6 @@ export function DecisionSheet({
         hint={t('review.reasonHint')}
         returnKeyType="done"
       />
-      <FormError message={form.errorMessage} />
     </Sheet>
   );
 }

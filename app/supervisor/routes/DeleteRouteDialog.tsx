@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Dialog, showToast } from '@/components/ui';
 import { useMutatingCall } from '@/hooks/callables';
 import { useAction } from '@/hooks/useAction';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { t } from '@/lib/i18n';
 
 /** Leaves the editor after the route is deleted. */
@@ -14,12 +14,12 @@ export function DeleteRouteDialog({
   routeId: string;
   onClose(): void;
 }): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const deleteRoute = useMutatingCall('deleteRoute');
   const deleteAction = useAction(async () => {
     await deleteRoute({ id: routeId });
     showToast({ tone: 'success', title: t('routes.delete.done') });
-    navigation.goBack();
+    closeScreen();
   });
   return (
     <Dialog

@@ -49,6 +49,7 @@ export function RouteForm({ savedRoute }: { savedRoute: Route | undefined }): Re
     async onSubmit(input) {
       await saveRoute(input);
       showToast({ tone: 'success', title: t('routes.saved') });
+      if (!navigation.isFocused()) return;
       if (isAssignmentRequested.current) openAssignment();
       else navigation.goBack();
     },

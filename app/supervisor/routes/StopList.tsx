@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
@@ -28,11 +28,7 @@ export function StopList({ customerIds, onChange, scrollRef }: StopListProps): R
     [],
   );
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-  const addAction = { label: t('routes.picker.title'), onPress: openPicker };
+  const addAction = { label: t('routes.picker.title'), onPress: () => setIsPickerOpen(true) };
 
   return (
     <View>

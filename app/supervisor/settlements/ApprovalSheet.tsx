@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FormError, TextField } from '@/components/form';
-import { Button, Sheet, showToast, Text } from '@/components/ui';
+import { SubmitActions, TextField } from '@/components/form';
+import { Sheet, showToast, Text } from '@/components/ui';
 import { DifferenceSummary } from '@/components/vans/Differences';
 import { settlementApprovalSchema } from '@/domain/schemas/officePosting';
 import { listStockDifferences } from '@/domain/settlements';
@@ -28,17 +28,7 @@ export function ApprovalSheet({ settlement, onClose }: ApprovalSheetProps): Reac
     },
   });
   const stockDifferenceCount = listStockDifferences(settlement).length;
-  const footer = (
-    <>
-      <FormError message={form.errorMessage} />
-      <Button
-        icon="check"
-        label={t('settlementReview.confirm')}
-        onPress={form.submit}
-        isLoading={form.isSubmitting}
-      />
-    </>
-  );
+  const footer = <SubmitActions form={form} icon="check" label={t('settlementReview.confirm')} />;
 
   return (
     <Sheet

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { SwitchField } from '@/components/form';
+import { DateField, SwitchField } from '@/components/form';
 import { Notice } from '@/components/ui';
 import type { TourAssignment } from '@/domain/api/planning';
 import { LIMITS } from '@/domain/limits';
@@ -10,9 +10,10 @@ import type { BusinessDate } from '@/domain/types';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/lib/i18n';
 
-import { ScheduleDateField } from './ScheduleDateField';
-import { formatTourDates } from './tourText';
+import { formatFullDate, formatTourDates } from './tourText';
 import { WeekdayField } from './WeekdayField';
+
+const REPEAT_FIELD_NAMES: (keyof TourAssignment)[] = ['weekdays', 'endDate'];
 
 interface ScheduleFieldsProps {
   control: Control<TourAssignment>;
@@ -25,24 +26,29 @@ export function ScheduleFields({ control, tourDates }: ScheduleFieldsProps): Rea
   const [date, isRepeated] = useWatch({ control, name: ['date', 'isRepeated'] });
   return (
     <>
-      <ScheduleDateField
+      <DateField
         control={control}
         name="date"
+        dependentNames={REPEAT_FIELD_NAMES}
+        formatValue={formatFullDate}
         label={t(isRepeated ? 'tourAssign.startDate' : 'tourAssign.date')}
         bounds={getAssignableRange(today)}
       />
       <SwitchField
         control={control}
         name="isRepeated"
+        dependentNames={REPEAT_FIELD_NAMES}
         label={t('tourAssign.repeat')}
         hint={t('tourAssign.repeatHint', { weekCount: LIMITS.tourRepeatWeeks })}
       />
       {isRepeated && (
         <>
           <WeekdayField control={control} />
-          <ScheduleDateField
+          <DateField
             control={control}
             name="endDate"
+            dependentNames={REPEAT_FIELD_NAMES}
+            formatValue={formatFullDate}
             label={t('tourAssign.endDate')}
             bounds={getRepeatEndRange(date)}
           />

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { StackParams } from '@/app/navigation/types';
-import { DiscardGuard, FormError, SelectField } from '@/components/form';
-import { Button, Notice, Screen, showToast, StackHeader } from '@/components/ui';
+import { DiscardGuard, SelectField, SubmitActions } from '@/components/form';
+import { Notice, Screen, showToast, StackHeader } from '@/components/ui';
 import type { TourAssignment } from '@/domain/api/planning';
 import { tourAssignmentSchema } from '@/domain/schemas/planning';
 import { getAssignableRange, isDateInRange, listTourDates } from '@/domain/tourAssignment';
 import type { Route, User } from '@/domain/types';
 import { useMutatingCall } from '@/hooks/callables';
 import { useWorkspace } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/lib/format';
@@ -20,8 +20,6 @@ import { RouteField } from './RouteField';
 import { ScheduleFields } from './ScheduleFields';
 import { formatTourDates } from './tourText';
 import { useTourConflicts } from './useTourConflicts';
-
-const REPEAT_FIELD_NAMES = ['weekdays', 'endDate'];
 
 interface TourAssignFormProps {
   routes: Route[];
@@ -34,24 +32,17 @@ export function TourAssignForm({
   delegates,
   preselection,
 }: TourAssignFormProps): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const assignTours = useMutatingCall('assignTours');
   const form = useSchemaForm({
     schema: tourAssignmentSchema,
     defaultValues: useDefaultAssignment(preselection, delegates),
     onSubmit: submitAssignment,
   });
-  const [delegateId, isRepeated] = useWatch({
-    control: form.control,
-    name: ['delegateId', 'isRepeated'],
-  });
+  const delegateId = useWatch({ control: form.control, name: 'delegateId' });
   const tourDates = useWatch({ control: form.control, compute: listTourDates });
   const { conflictDates, fetchConflictDates } = useTourConflicts(delegateId, tourDates);
   const [firstConflictDate] = conflictDates;
-  // On a small screen the invalid field can be scrolled out of view.
-  const hasFieldError = Object.keys(form.formState.errors).some(
-    (name) => isRepeated || !REPEAT_FIELD_NAMES.includes(name),
-  );
 
   async function submitAssignment(assignment: TourAssignment): Promise<void> {
     // A conflict that was not on screen yet stops the submission, so that its warning is seen.
@@ -59,7 +50,7 @@ export function TourAssignForm({
     const { tourIds } = await assignTours(assignment);
     const title = t('tourAssign.done', { count: tourIds.length });
     showToast({ tone: 'success', title, message: formatTourDates(tourDates) });
-    navigation.goBack();
+    closeScreen();
   }
 
   const footer = (
@@ -73,16 +64,14 @@ export function TourAssignForm({
           })}
         />
       )}
-      <FormError message={hasFieldError ? t('tourAssign.checkFields') : form.errorMessage} />
-      <Button
+      <SubmitActions
+        form={form}
         icon="check"
         label={
           firstConflictDate && !form.isSubmitting
             ? t('tourAssign.submitAnyway')
             : t('tourAssign.submit', { count: tourDates.length })
         }
-        onPress={form.submit}
-        isLoading={form.isSubmitting}
       />
     </>
   );

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { showToast } from '@/components/ui';
+import { playSelectionHaptic, showToast } from '@/components/ui';
 import type { StockTransferRequest } from '@/domain/api/officePosting';
 import { addQuantities } from '@/domain/money';
 import { stockTransferSchema } from '@/domain/schemas/officePosting';
@@ -11,6 +9,7 @@ import { getTransferQty, setTransferQty } from '@/domain/stockTransfers';
 import type { Product, StockLine } from '@/domain/types';
 import { useMutatingCall } from '@/hooks/callables';
 import { useWorkspace } from '@/hooks/services';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { getValidationText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
@@ -29,7 +28,7 @@ export interface TransferForm extends Pick<
 }
 
 export function useTransferForm({ delegateId, kind }: TransferTarget): TransferForm {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { dependencies } = useWorkspace();
   const transferStock = useMutatingCall('transferStock');
   const [id] = useState(() => dependencies.createId());
@@ -40,7 +39,7 @@ export function useTransferForm({ delegateId, kind }: TransferTarget): TransferF
     async onSubmit(request) {
       await transferStock(request);
       showToast({ tone: 'success', title: t(`stockTransfer.saved.${kind}`) });
-      navigation.goBack();
+      closeScreen();
     },
   });
   const {
@@ -49,7 +48,7 @@ export function useTransferForm({ delegateId, kind }: TransferTarget): TransferF
   } = useController({ control: form.control, name: 'lines' });
 
   function setQuantity(product: Product, qty: number): void {
-    void selectionAsync();
+    playSelectionHaptic();
     setLines(setTransferQty(form.getValues('lines'), product.id, qty));
   }
 
