@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Button, ErrorState, Notice, Skeleton } from '@/components/ui';
 import { getErrorCode } from '@/domain/errors';
-import { useReplica } from '@/hooks/replica';
+import { useHasPulled } from '@/hooks/replica';
 import { useWorkspace } from '@/hooks/services';
 import { useSyncState } from '@/hooks/sync';
 import { t } from '@/lib/i18n';
@@ -13,7 +13,7 @@ type QueryStatus = Pick<UseQueryResult, 'data' | 'error'> & { refetch(): Promise
 /** Shows `children` once the first pull has completed; until then, loading or the sync error. */
 export function ReplicaGate({ children }: { children: ReactNode }): ReactNode {
   const { sync } = useWorkspace();
-  const hasPulled = useReplica((replica) => replica.position !== null);
+  const hasPulled = useHasPulled();
   const errorCode = useSyncState((state) => (state.isRunning ? null : state.errorCode));
   if (hasPulled) return children;
   return errorCode ? (

@@ -12,6 +12,7 @@ interface PagedListProps<Item> {
   renderItem(item: Item): ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  scrollResetKey?: string;
   /** Replaces the default, which refetches `query`. */
   onRefresh?(): Promise<unknown>;
 }
@@ -22,6 +23,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  scrollResetKey,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, isRefetchError } =
@@ -55,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
       header={isRefetchError ? staleHeader : header}
       footer={hasNextPage && nextPageStatus}
       placeholder={<QueryGate query={query}>{emptyState}</QueryGate>}
+      scrollResetKey={scrollResetKey}
       onRefresh={onRefresh}
       onEndReached={loadNextPage}
     />

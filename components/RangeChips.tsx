@@ -1,19 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Chip,
-  ChipBar,
-  DateRangePicker,
-  OptionSheet,
-  showToast,
-  type Option,
-} from '@/components/ui';
+import { Chip, ChipBar, showToast } from '@/components/ui';
 import { isRangeTooLong, type RangePreset, type RangeSelection } from '@/domain/reports/ranges';
 import type { DateRange } from '@/domain/types';
 import { getErrorCodeText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
 import { spacing } from '@/theme';
+
+import { RangePickerChip } from './RangePickerChip';
 
 export interface RangePresets {
   chips: RangePreset[];
@@ -35,13 +30,6 @@ export function RangeChips({
   dateRange,
   onChange,
 }: RangeChipsProps): ReactElement {
-  const [openPicker, setOpenPicker] = useState<'presets' | 'calendar' | null>(null);
-  const closePicker = (): void => setOpenPicker(null);
-  const sheetOptions: Option<RangePreset | 'calendar'>[] = [
-    ...presets.sheet.map((value) => ({ value, label: t(`reports.presets.${value}`) })),
-    { value: 'calendar', label: t('reports.chooseDates') },
-  ];
-
   function selectDates(selectedRange: DateRange): void {
     if (isRangeTooLong(selectedRange)) {
       showToast({ tone: 'danger', title: getErrorCodeText('reportRangeTooLong') });
@@ -61,24 +49,20 @@ export function RangeChips({
             onPress={() => onChange(preset)}
           />
         ))}
-        <Chip
+        <RangePickerChip<RangePreset>
           label={t('reports.customRange')}
           isSelected={presets.chips.every((preset) => preset !== selection)}
-          onPress={() => setOpenPicker('presets')}
+          presetOptions={presets.sheet.map((value) => ({
+            value,
+            label: t(`reports.presets.${value}`),
+          }))}
+          calendarLabel={t('reports.chooseDates')}
+          selection={selection}
+          dateRange={dateRange}
+          onSelectPreset={onChange}
+          onSelectDates={selectDates}
         />
       </ChipBar>
-      {openPicker === 'presets' && (
-        <OptionSheet
-          title={t('common.datePicker.selectRange')}
-          options={sheetOptions}
-          value={typeof selection === 'string' ? selection : 'calendar'}
-          onChange={(value) => (value === 'calendar' ? setOpenPicker('calendar') : onChange(value))}
-          onClose={closePicker}
-        />
-      )}
-      {openPicker === 'calendar' && (
-        <DateRangePicker value={dateRange} onChange={selectDates} onClose={closePicker} />
-      )}
     </View>
   );
 }

@@ -13,9 +13,9 @@ export function useProjection<Value>(selectValue: (projection: Projection) => Va
   return useStore(useDelegateWorkspace().delegate.projection, selectValue);
 }
 
-/** The customer's balance, including the delegate's unsynced sales and payments. */
-export function useProjectedBalance(customer: Customer): MinorUnits {
-  return useProjection((projection) => getProjectedBalance(projection, customer));
+/** The customer's balance, including the delegate's unsynced sales and payments; 0 without one. */
+export function useProjectedBalance(customer: Customer | undefined): MinorUnits {
+  return useProjection((projection) => (customer ? getProjectedBalance(projection, customer) : 0));
 }
 
 export function useDrafts<Value>(

@@ -2,7 +2,7 @@ import { countBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { normalizeSearchText } from '@/domain/search';
-import type { PosClass } from '@/domain/types';
+import type { Customer, PosClass } from '@/domain/types';
 
 import { useReplica } from './replica';
 
@@ -13,6 +13,11 @@ export function usePosClasses(): PosClass[] {
     () => sortBy([...posClasses.values()], [({ name }) => normalizeSearchText(name)]),
     [posClasses],
   );
+}
+
+/** Returns `undefined` without a `customer`, and for one whose class has been deleted. */
+export function useCustomerPosClass(customer: Customer | undefined): PosClass | undefined {
+  return useReplica((replica) => customer && replica.posClasses.get(customer.posClassId));
 }
 
 /** The number of customers, archived or not, by POS class id. An unused class has no entry. */

@@ -20,6 +20,11 @@ export function useReplica<Value>(selectValue: (replica: ReplicaState) => Value)
   return useStore(useWorkspace().replica.store, selectValue);
 }
 
+/** False until the first pull has completed; an empty collection means nothing before that. */
+export function useHasPulled(): boolean {
+  return useReplica((replica) => replica.position !== null);
+}
+
 /** Every product, active or not. Query it with `searchIndex`. */
 export function useProductIndex(): SearchIndex<Product> {
   const products = useReplica((replica) => replica.products);

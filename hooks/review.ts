@@ -12,7 +12,7 @@ export type ReviewCollection = (typeof REVIEW_COLLECTIONS)[number];
 /** Counting reads the documents, so a collection's count stops one above this value. */
 export const MAX_EXACT_REVIEW_COUNT = 99;
 
-export type OpenReviewCounts = Record<ReviewCollection | 'total', number>;
+type OpenReviewCounts = Record<ReviewCollection | 'total', number>;
 
 /** Returns `undefined` until both collections have loaded. */
 export function useOpenReviewCounts(): OpenReviewCounts | undefined {

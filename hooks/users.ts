@@ -3,6 +3,7 @@ import { orderBy } from 'es-toolkit';
 
 import { normalizeSearchText } from '@/domain/search';
 import type { User } from '@/domain/types';
+import { t } from '@/lib/i18n';
 
 import { useDocumentsQuery } from './documents';
 import { useUser } from './services';
@@ -21,4 +22,11 @@ export function useDelegates(): User[] {
     [({ supervisorId }) => supervisorId === userId, ({ name }) => normalizeSearchText(name)],
     ['desc', 'asc'],
   );
+}
+
+/** Returns a lookup among all users, because the owner of an old record may have a new role. */
+export function useDelegateNameLookup(): (delegateId: string) => string {
+  const users = useUsersQuery().data;
+  return (delegateId) =>
+    users?.find((user) => user.id === delegateId)?.name ?? t('tours.unknownDelegate');
 }

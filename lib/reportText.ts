@@ -5,6 +5,7 @@ import type { BarInterval, SalesBar } from '@/domain/reports/chartData';
 import { calculateFigures, FIGURE_TYPES, type FigureName } from '@/domain/reports/figures';
 import type { MinorUnits, SummaryTotals } from '@/domain/types';
 
+import { createCountOptions } from './countOptions';
 import { formatAmount, formatDateRange, formatDay, formatNumber } from './format';
 import { t } from './i18n';
 
@@ -26,7 +27,7 @@ export function formatFigure(
 }
 
 export function formatInvoiceCount(count: number): string {
-  return t('reports.invoiceCount', { count, formattedCount: formatNumber(count) });
+  return t('reports.invoiceCount', createCountOptions(count));
 }
 
 /** Returns, for example, `104`, `5.2k` or `12M`. Hermes lacks compact notation on iOS. */

@@ -5,7 +5,7 @@ const SETTING_NAMES = [
   'EXPO_PUBLIC_BUGSNAG_API_KEY',
 ] as const;
 
-export type SettingName = (typeof SETTING_NAMES)[number];
+type SettingName = (typeof SETTING_NAMES)[number];
 export type Settings = Record<SettingName, string>;
 
 /** The app runs without crash reports, so their key is the only optional setting. */

@@ -1,9 +1,6 @@
-import type { CameraAdapter, ReceiptPrinterAdapter } from './hardwareTypes';
+import type { Coordinates } from '@/domain/routes/distance';
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { CameraAdapter, ReceiptPrinterAdapter } from './hardwareTypes';
 
 export type LocationResult =
   { status: 'found'; coordinates: Coordinates } | { status: 'denied' | 'unavailable' };

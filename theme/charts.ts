@@ -1,7 +1,7 @@
 import { darkColors, lightColors, type Colors } from './colors';
 import { useAppTheme } from './themes';
 
-export interface ChartColors {
+interface ChartColors {
   barTop: string;
   barBottom: string;
   /** One per pie slice, in order. The last is neutral, for the slice that merges the smallest. */

@@ -3,7 +3,7 @@ import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-nati
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   appColors: Colors;
   navigation: NavigationTheme;
 }

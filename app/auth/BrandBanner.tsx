@@ -17,15 +17,15 @@ export function BrandBanner({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const hasRoomForLogo = useIsTallScreen() && !isKeyboardVisible;
+  const isLogoVisible = useIsTallScreen() && !isKeyboardVisible;
   return (
     <Gradient style={[styles.banner, { paddingTop: insets.top + spacing.xl }]}>
-      {hasRoomForLogo && (
+      {isLogoVisible && (
         <View style={[styles.logo, { backgroundColor: colors.primaryOverlay }]}>
           <Icon name="truck" color="onPrimary" size={36} />
         </View>
       )}
-      <Text role="heading" variant={hasRoomForLogo ? 'amount' : 'tabTitle'} color="onPrimary">
+      <Text role="heading" variant={isLogoVisible ? 'amount' : 'tabTitle'} color="onPrimary">
         {title}
       </Text>
       <Text variant="rowTitle" color="onPrimaryMuted" style={styles.subtitle}>

@@ -10,7 +10,7 @@ import type { Customer } from '@/domain/types';
 import { useProjectedBalance } from '@/hooks/delegateRecords';
 import { useCustomerIndex } from '@/hooks/replica';
 import { useWorkspace } from '@/hooks/services';
-import { formatNumber } from '@/lib/format';
+import { createCountOptions } from '@/lib/countOptions';
 import { t } from '@/lib/i18n';
 
 export function CustomersScreen(): ReactElement {
@@ -23,10 +23,7 @@ export function CustomersScreen(): ReactElement {
       searchIndex(customerIndex, query).filter(({ archived, balance }) => !archived || balance > 0),
     [customerIndex, query],
   );
-  const subtitle = t('delegateCustomers.count', {
-    count: customers.length,
-    formattedCount: formatNumber(customers.length),
-  });
+  const subtitle = t('delegateCustomers.count', createCountOptions(customers.length));
   const emptyState = (
     <EmptyState
       icon="shopping-bag"

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { t } from '@/lib/i18n';
@@ -67,6 +67,14 @@ export function DecimalField<Values extends FieldValues>(
   props: TextFieldProps<Values>,
 ): ReactElement {
   return <TextField inputMode="decimal" selectTextOnFocus {...props} />;
+}
+
+export function SignedDecimalField<Values extends FieldValues>(
+  props: TextFieldProps<Values>,
+): ReactElement {
+  // The decimal and numeric keypads of iOS have no minus key.
+  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  return <TextField keyboardType={keyboardType} autoCorrect={false} {...props} />;
 }
 
 export function EmailField<Values extends FieldValues>(

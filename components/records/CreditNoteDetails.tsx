@@ -11,7 +11,7 @@ import { createCreditNoteDocument } from '@/services/printing/creditNoteDocument
 import { DocumentActions } from './DocumentActions';
 import { DocumentCard } from './DocumentCard';
 import { DocumentSummary } from './DocumentSummary';
-import { getCreditNoteAppearance } from './RecordRows';
+import { getCreditNoteAppearance } from './recordAppearances';
 import { SyncBadge } from './SyncBadge';
 
 interface CreditNoteDetailsProps {

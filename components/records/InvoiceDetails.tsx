@@ -12,7 +12,7 @@ import { createInvoiceDocument } from '@/services/printing/invoiceDocument';
 import { DocumentActions } from './DocumentActions';
 import { DocumentCard } from './DocumentCard';
 import { DocumentSummary } from './DocumentSummary';
-import { getUncountedAppearance } from './RecordRows';
+import { getUncountedAppearance } from './recordAppearances';
 import { SyncBadge } from './SyncBadge';
 
 interface InvoiceDetailsProps {

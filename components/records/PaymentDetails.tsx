@@ -10,7 +10,7 @@ import { createReceiptDocument } from '@/services/printing/receiptDocument';
 import { DocumentActions } from './DocumentActions';
 import { DocumentCard } from './DocumentCard';
 import { DocumentSummary } from './DocumentSummary';
-import { getPaymentAppearance, RECORD_ICONS } from './RecordRows';
+import { getPaymentAppearance, RECORD_ICONS } from './recordAppearances';
 import { SyncBadge } from './SyncBadge';
 
 interface PaymentDetailsProps {

@@ -1,44 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Badge, IconCircle, ListRow, type IconName } from '@/components/ui';
+import { Badge, IconCircle, ListRow } from '@/components/ui';
 import type { CreditNote, Invoice, OpeningBalance, Payment, SyncState } from '@/domain/types';
 import { formatAmount, formatDate, formatDateTime } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { getPaymentTitle } from '@/lib/recordText';
-import type { Tone } from '@/theme';
 
-interface Appearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-export const RECORD_ICONS = {
-  openingBalance: { icon: 'flag', tone: 'accent' },
-  invoice: { icon: 'file-text', tone: 'info' },
-  void: { icon: 'slash', tone: 'textMuted' },
-  payment: { icon: 'arrow-down-left', tone: 'success' },
-  reversal: { icon: 'corner-up-left', tone: 'warning' },
-  creditNote: { icon: 'rotate-ccw', tone: 'warning' },
-} as const satisfies Record<string, Appearance>;
+import {
+  getCreditNoteAppearance,
+  getPaymentAppearance,
+  getUncountedAppearance,
+  RECORD_ICONS,
+} from './recordAppearances';
 
 interface RecordRowProps {
   /** Leads with the customer's name, in a list that mixes customers. */
   showsCustomer?: boolean;
   onPress?(): void;
-}
-
-/** Returns `null` for an invoice that counts in the totals. */
-export function getUncountedAppearance(invoice: Invoice): Appearance | null {
-  if (invoice.status === 'void') return RECORD_ICONS.void;
-  return invoice.rejectionReason && { icon: 'alert-circle', tone: 'danger' };
-}
-
-export function getPaymentAppearance(payment: Payment): Appearance {
-  return payment.amount < 0 ? RECORD_ICONS.reversal : RECORD_ICONS.payment;
-}
-
-export function getCreditNoteAppearance({ isCounted }: CreditNote): Appearance {
-  return isCounted ? RECORD_ICONS.creditNote : { ...RECORD_ICONS.creditNote, tone: 'textMuted' };
 }
 
 export function InvoiceRow({

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress(): void;
@@ -48,14 +48,16 @@ export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A chip bar in which one chip is selected. */
+/** A chip bar in which one chip is selected. `leading` holds chips outside that choice. */
 export function ChoiceChips<Value extends string>({
   options,
   value,
   onChange,
-}: SingleChoiceProps<Value>): ReactElement {
+  leading,
+}: SingleChoiceProps<Value> & { leading?: ReactNode }): ReactElement {
   return (
     <ChipBar>
+      {leading}
       {options.map((option) => (
         <Chip
           key={option.value}

@@ -7,6 +7,7 @@ import { t } from '@/lib/i18n';
 import { spacing, type Tone } from '@/theme';
 
 import { Button } from './Button';
+import { Card } from './Card';
 import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 import { useIsTallScreen } from './useIsTallScreen';
@@ -35,6 +36,17 @@ export function EmptyState({ icon, title, hint, tone, children }: EmptyStateProp
       ) : null}
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
+  );
+}
+
+/** The empty state of one section, on a screen that has other content. */
+export function EmptyCard({ message }: { message: string }): ReactElement {
+  return (
+    <Card>
+      <Text color="textMuted" isCentered>
+        {message}
+      </Text>
+    </Card>
   );
 }
 

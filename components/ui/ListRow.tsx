@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export interface RowContentProps {
+interface RowContentProps {
   title: string;
   subtitle?: string | null;
   subtitleColor?: ColorName;

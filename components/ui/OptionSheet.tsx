@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { matchesQuery } from '@/domain/search';
 import { t } from '@/lib/i18n';
-import { spacing } from '@/theme';
 
 import { ChoiceCard, RadioCards, type SingleChoiceProps } from './ChoiceCard';
 import { NoMatchState } from './EmptyState';
 import { ItemList } from './ItemList';
-import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { SheetSearchField } from './SheetSearchField';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
@@ -51,13 +49,7 @@ export function OptionSheet<Value extends string>({
   const matches = options.filter((option) => matchesQuery(option.label, query));
   return (
     <Sheet title={title} onClose={onClose} hasList>
-      <View style={styles.search}>
-        <SearchField
-          placeholder={t('common.search')}
-          onSearch={setQuery}
-          backgroundColor="surfaceVariant"
-        />
-      </View>
+      <SheetSearchField placeholder={t('common.search')} onSearch={setQuery} />
       <ItemList
         items={matches.map((option) => ({ id: option.value, option }))}
         renderItem={({ option }) => (
@@ -72,5 +64,3 @@ export function OptionSheet<Value extends string>({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg } });

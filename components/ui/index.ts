@@ -23,6 +23,7 @@ export * from './SearchField';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetSearchField';
 export * from './Skeleton';
 export * from './TabBar';
 export * from './Text';

@@ -133,7 +133,6 @@ export const delegateTexts = {
     pendingHint: 'Saved on this device. Nothing is lost.',
     upToDateHint: 'Everything is sent.',
     syncNow: 'Sync now',
-    syncing: 'Syncing',
     offline: 'Offline',
     phases: {
       pushing: 'Sending {{completedCount}} of {{totalCount}}',

@@ -18,7 +18,7 @@ const rejectionReasons: Record<RejectionCode, string> = {
 
 /** The words for invoices, payments and tours that every role sees. */
 export const recordTexts = {
-  invoiceStatus: { draft: 'Draft', issued: 'Issued', void: 'Void' },
+  invoiceStatus: { draft: 'Draft', void: 'Void' },
   syncState: {
     pending: 'Waiting to sync',
     pendingShort: 'Pending',
@@ -83,7 +83,6 @@ export const recordTexts = {
     tax: 'Tax {{percent}}%',
     total: 'Total',
     paidInCash: 'Paid in cash',
-    paid: 'Paid',
     newBalance: 'New balance',
     method: 'Method',
     reference: 'Reference',

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { TabHeader } from '@/components/TabHeader';
 import { SegmentedControl, type Option } from '@/components/ui';
-import { useReplica } from '@/hooks/replica';
+import { useHasPulled, useReplica } from '@/hooks/replica';
 import { createCountOptions } from '@/lib/countOptions';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -20,7 +20,7 @@ const SECTION_OPTIONS: Option<SectionName>[] = [
 
 export function CatalogueScreen(): ReactElement {
   const [sectionName, setSectionName] = useState<SectionName>('products');
-  const hasPulled = useReplica((replica) => replica.position !== null);
+  const hasPulled = useHasPulled();
   const productCount = useReplica((replica) => replica.products.size);
   const posClassCount = useReplica((replica) => replica.posClasses.size);
   const countsText = joinDetails(

@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { FilterToolbar } from '@/components/FilterToolbar';
 import { ReplicaList } from '@/components/ReplicaList';
-import {
-  Badge,
-  Chip,
-  ChipBar,
-  IconCircle,
-  ListRow,
-  ListScreen,
-  SearchField,
-} from '@/components/ui';
+import { Badge, IconCircle, ListRow, ListScreen } from '@/components/ui';
 import { searchIndex } from '@/domain/search';
 import type { Product } from '@/domain/types';
 import { useProductIndex } from '@/hooks/replica';
@@ -18,6 +11,10 @@ import { formatAmount, isolateDirection, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 const STATUS_FILTERS = ['all', 'active', 'inactive'] as const;
+const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({
+  value,
+  label: t(`productList.statuses.${value}`),
+}));
 type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 export function ProductsSection(): ReactElement {
@@ -32,19 +29,13 @@ export function ProductsSection(): ReactElement {
   const hasProducts = productIndex.items.length > 0;
 
   const toolbar = (
-    <>
-      <SearchField placeholder={t('productList.search')} onSearch={setQuery} />
-      <ChipBar>
-        {STATUS_FILTERS.map((status) => (
-          <Chip
-            key={status}
-            label={t(`productList.statuses.${status}`)}
-            isSelected={status === statusFilter}
-            onPress={() => setStatusFilter(status)}
-          />
-        ))}
-      </ChipBar>
-    </>
+    <FilterToolbar<StatusFilter>
+      placeholder={t('productList.search')}
+      onSearch={setQuery}
+      options={STATUS_OPTIONS}
+      value={statusFilter}
+      onChange={setStatusFilter}
+    />
   );
 
   return (

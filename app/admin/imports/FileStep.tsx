@@ -18,7 +18,7 @@ export function FileStep({ flow }: { flow: ImportFlow }): ReactElement {
   const workspace = useWorkspace();
   const { shareCsv } = usePlatform();
   const hasDocuments = useReplica((replica) => replica[kind].size > 0);
-  const templateShare = useAction(() => shareCsv(createTemplateFile(kind)));
+  const shareTemplateAction = useAction(() => shareCsv(createTemplateFile(kind)));
 
   function exportList(): void {
     task.runTask('exporting', async (options) => {
@@ -46,7 +46,7 @@ export function FileStep({ flow }: { flow: ImportFlow }): ReactElement {
         title={t('importFile.template')}
         subtitle={t('importFile.templateHint')}
         trailing={<Icon name="share-2" />}
-        onPress={templateShare.run}
+        onPress={shareTemplateAction.run}
       />
       {hasDocuments && (
         <ListRow

@@ -27,7 +27,7 @@ interface ImportRowListProps {
 
 export function ImportRowList({ job, rows, children }: ImportRowListProps): ReactElement {
   const { shareCsv } = usePlatform();
-  const invalidRowsShare = useAction(() => shareCsv(createInvalidRowsFile(job)));
+  const shareInvalidRowsAction = useAction(() => shareCsv(createInvalidRowsFile(job)));
   const [selectedStatus, setSelectedStatus] = useState<RowStatus | null>(null);
   const counts = useMemo(() => countRows(rows), [rows]);
   const status = selectedStatus ?? STATUS_PRIORITY.find((entry) => counts[entry] > 0) ?? 'new';
@@ -48,8 +48,8 @@ export function ImportRowList({ job, rows, children }: ImportRowListProps): Reac
           variant="tinted"
           icon="share-2"
           label={t('importRows.shareInvalid', createCountOptions(counts.invalid))}
-          onPress={invalidRowsShare.run}
-          isLoading={invalidRowsShare.isRunning}
+          onPress={shareInvalidRowsAction.run}
+          isLoading={shareInvalidRowsAction.isRunning}
         />
       )}
     </>

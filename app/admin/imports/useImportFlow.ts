@@ -48,7 +48,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     setSetup({ kind, table, mapping: suggestMapping(kind, table.headers) });
   }
 
-  const fileChoice = useAction(async () => {
+  const chooseFileAction = useAction(async () => {
     const pickedFile = await pickFile();
     if (!pickedFile) return;
     task.runTask('reading', async (options) => {
@@ -82,7 +82,7 @@ export function useImportFlow(kind: ImportKind): ImportFlow {
     setup,
     preview,
     result,
-    chooseFile: fileChoice.run,
+    chooseFile: chooseFileAction.run,
     selectTable,
     changeSetup: setSetup,
     openPreview,

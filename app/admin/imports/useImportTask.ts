@@ -4,7 +4,7 @@ import { getErrorCode } from '@/domain/errors';
 import { usePlatform } from '@/hooks/services';
 import type { TaskOptions } from '@/services/import/tasks';
 
-export type TaskPhase = 'exporting' | 'reading' | 'checking' | 'importing';
+type TaskPhase = 'exporting' | 'reading' | 'checking' | 'importing';
 
 export interface TaskProgress {
   phase: TaskPhase;

@@ -1,18 +1,15 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FieldMessage, TextField } from '@/components/form';
+import { FieldMessage, SignedDecimalField } from '@/components/form';
 import { formatCoordinate, parseCoordinatePair } from '@/domain/coordinateInput';
+import type { Coordinates } from '@/domain/routes/distance';
 import { t } from '@/lib/i18n';
-import type { Coordinates } from '@/platform/types';
 import { spacing } from '@/theme';
 
 import type { CustomerForm } from './customerFormValues';
 import { LocationButton } from './LocationButton';
-
-/** The decimal and numeric keypads of iOS have no minus key. */
-export const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function CoordinateFields({ form }: { form: CustomerForm }): ReactElement {
   const { control, setValue, trigger } = form;
@@ -36,22 +33,20 @@ export function CoordinateFields({ form }: { form: CustomerForm }): ReactElement
       <View>
         <View style={styles.row}>
           <View style={styles.column}>
-            <TextField
+            <SignedDecimalField
               control={control}
               name="lat"
               label={t('customerForm.latitude')}
-              keyboardType={SIGNED_KEYBOARD_TYPE}
-              autoCorrect={false}
+
               {...form.getNextFieldProps('lng')}
             />
           </View>
           <View style={styles.column}>
-            <TextField
+            <SignedDecimalField
               control={control}
               name="lng"
               label={t('customerForm.longitude')}
-              keyboardType={SIGNED_KEYBOARD_TYPE}
-              autoCorrect={false}
+
               {...form.getNextFieldProps('creditLimit')}
             />
           </View>

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation/types';
 import { BalanceSummary } from '@/components/customers/BalanceSummary';
 import { EmptyState, ListScreen, Notice, Screen, StackHeader } from '@/components/ui';
+import { useCustomerPosClass } from '@/hooks/posClasses';
 import { useReplica } from '@/hooks/replica';
 import { useWorkspace } from '@/hooks/services';
 import { t } from '@/lib/i18n';
@@ -16,7 +17,7 @@ import { DeleteCustomerButton } from './DeleteCustomerButton';
 export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
   const { sync } = useWorkspace();
   const customer = useReplica((replica) => replica.customers.get(route.params.customerId));
-  const posClass = useReplica((replica) => customer && replica.posClasses.get(customer.posClassId));
+  const posClass = useCustomerPosClass(customer);
   // The history is read from the server, so the replica's balance is refreshed to agree with it.
   useEffect(() => void sync.runSync(), [sync]);
 

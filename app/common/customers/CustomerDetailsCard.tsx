@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Divider } from 'react-native-paper';
 
-import { getDirectionsUrl, openExternalUrl } from '@/components/customers/contactActions';
+import { getDirectionsUrl, openExternalUrl } from '@/components/customers/externalLinks';
 import { Card, FigureRow, IconButton, RowContent, type IconName } from '@/components/ui';
 import { formatCoordinate } from '@/domain/coordinateInput';
 import type { Customer } from '@/domain/types';

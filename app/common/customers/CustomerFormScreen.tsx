@@ -5,6 +5,7 @@ import { DecimalField, SaveFormScreen, TextField } from '@/components/form';
 import { SectionHeader, showToast } from '@/components/ui';
 import { customerFormSchema } from '@/domain/schemas/catalogue';
 import { useMutatingCall } from '@/hooks/callables';
+import { useCustomerPosClass } from '@/hooks/posClasses';
 import { useReplica } from '@/hooks/replica';
 import { useCompany, useWorkspace } from '@/hooks/services';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
@@ -25,7 +26,7 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): Reac
   const saveCustomer = useMutatingCall('saveCustomer');
   const [id] = useState(() => route.params?.customerId ?? dependencies.createId());
   const customer = useReplica((replica) => replica.customers.get(id));
-  const posClass = useReplica((replica) => customer && replica.posClasses.get(customer.posClassId));
+  const posClass = useCustomerPosClass(customer);
   const form = useSchemaForm({
     schema: customerFormSchema,
     defaultValues: createFormValues(customer, posClass, today),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { QueryGate, StaleDataNotice } from '@/components/DataStates';
-import { Card, ErrorState, ItemList, SectionHeader, Skeleton, Text } from '@/components/ui';
+import { EmptyCard, ErrorState, ItemList, SectionHeader, Skeleton } from '@/components/ui';
 import { getErrorCode } from '@/domain/errors';
 import { useWorkspace } from '@/hooks/services';
 import { t } from '@/lib/i18n';
@@ -44,11 +44,7 @@ export function CustomerHistoryList({
       }
       placeholder={
         <QueryGate query={history}>
-          <Card>
-            <Text color="textMuted" isCentered>
-              {t('customerDetail.noHistory')}
-            </Text>
-          </Card>
+          <EmptyCard message={t('customerDetail.noHistory')} />
         </QueryGate>
       }
       footer={history.isFetchingNextPage ? <Skeleton rowCount={2} /> : nextPageError}

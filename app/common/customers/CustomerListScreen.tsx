@@ -7,7 +7,7 @@ import { ReplicaList } from '@/components/ReplicaList';
 import { TabHeader } from '@/components/TabHeader';
 import { ListScreen, SearchField } from '@/components/ui';
 import { searchIndex } from '@/domain/search';
-import { useCustomerIndex, useReplica } from '@/hooks/replica';
+import { useCustomerIndex, useHasPulled } from '@/hooks/replica';
 import { useRoutesQuery } from '@/hooks/routes';
 import { useUser } from '@/hooks/services';
 import { createCountOptions } from '@/lib/countOptions';
@@ -20,7 +20,7 @@ import { createCustomerPredicate, DEFAULT_FILTERS } from './customerFilters';
 export function CustomerListScreen(): ReactElement {
   const navigation = useNavigation();
   const canImport = useUser().role === 'admin';
-  const hasPulled = useReplica((replica) => replica.position !== null);
+  const hasPulled = useHasPulled();
   const customerIndex = useCustomerIndex();
   const routes = useRoutesQuery().data;
   const [query, setQuery] = useState('');

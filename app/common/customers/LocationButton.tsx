@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, IconButton, Notice } from '@/components/ui';
+import type { Coordinates } from '@/domain/routes/distance';
 import { usePlatform } from '@/hooks/services';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/lib/i18n';
-import type { Coordinates, LocationResult } from '@/platform/types';
+import type { LocationResult } from '@/platform/types';
 
 type LocationFailure = Exclude<LocationResult['status'], 'found'>;
 

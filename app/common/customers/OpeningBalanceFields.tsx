@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { TextField } from '@/components/form';
+import { SignedDecimalField } from '@/components/form';
 import { useCompany } from '@/hooks/services';
 import { t } from '@/lib/i18n';
 
-import { SIGNED_KEYBOARD_TYPE } from './CoordinateFields';
 import type { CustomerForm } from './customerFormValues';
 import { OpeningDateField } from './OpeningDateField';
 
@@ -14,14 +13,13 @@ export function OpeningBalanceFields({ form }: { form: CustomerForm }): ReactEle
   const amountText = useWatch({ control: form.control, name: 'openingBalance' });
   return (
     <>
-      <TextField
+      <SignedDecimalField
         control={form.control}
         name="openingBalance"
         label={t('customerForm.openingBalance')}
         hint={t('customerForm.openingBalanceHint')}
         suffix={currency}
-        keyboardType={SIGNED_KEYBOARD_TYPE}
-        autoCorrect={false}
+
         {...form.getNextFieldProps('code')}
       />
       {amountText !== '' && <OpeningDateField control={form.control} name="openingDate" />}

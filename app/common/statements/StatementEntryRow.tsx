@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RECORD_ICONS } from '@/components/records/RecordRows';
+import { RECORD_ICONS } from '@/components/records/recordAppearances';
 import { Card, IconCircle, Text } from '@/components/ui';
 import type { StatementEntry, StatementEntryKind } from '@/domain/api/statements';
 import type { RecordCollection } from '@/domain/customerHistory';

@@ -4,7 +4,7 @@ import type { ScreenProps } from '@/app/navigation/types';
 import { QueryGate, StaleDataNotice } from '@/components/DataStates';
 import { HeadlineAmount } from '@/components/HeadlineAmount';
 import { RangeChips, type RangePresets } from '@/components/RangeChips';
-import { Card, FigureStrip, ItemList, ListScreen, StackHeader, Text } from '@/components/ui';
+import { EmptyCard, FigureStrip, ItemList, ListScreen, StackHeader } from '@/components/ui';
 import { resolveRange, type RangeSelection } from '@/domain/reports/ranges';
 import { useReplica } from '@/hooks/replica';
 import { useStatementQuery } from '@/hooks/statements';
@@ -68,11 +68,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
         header={listHeader}
         placeholder={
           <QueryGate query={statementQuery}>
-            <Card>
-              <Text color="textMuted" isCentered>
-                {t('statement.empty')}
-              </Text>
-            </Card>
+            <EmptyCard message={t('statement.empty')} />
           </QueryGate>
         }
         onRefresh={statementQuery.refetch}

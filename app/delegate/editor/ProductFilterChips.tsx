@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipBar } from '@/components/ui';
+import { ChoiceChips, type Option } from '@/components/ui';
 import { useCompany } from '@/hooks/services';
 import { t } from '@/lib/i18n';
 
@@ -18,15 +18,17 @@ export function ProductFilterChips({
   onChange,
 }: ProductFilterChipsProps): ReactElement {
   const { tracksVanStock } = useCompany();
-  const renderChip = (value: ProductFilter, label: string): ReactElement => (
-    <Chip label={label} isSelected={filter === value} onPress={() => onChange(value)} />
-  );
+  const options: Option<ProductFilter>[] = [
+    { value: 'all', label: t('common.all') },
+    { value: 'onVan', label: t('vanStock.filter') },
+    { value: 'onInvoice', label: t('editor.onInvoice', { count: lineCount }) },
+    { value: 'boughtBefore', label: t('editor.boughtBefore') },
+  ];
   return (
-    <ChipBar>
-      {renderChip('all', t('common.all'))}
-      {tracksVanStock && renderChip('onVan', t('vanStock.filter'))}
-      {renderChip('onInvoice', t('editor.onInvoice', { count: lineCount }))}
-      {renderChip('boughtBefore', t('editor.boughtBefore'))}
-    </ChipBar>
+    <ChoiceChips
+      options={options.filter(({ value }) => tracksVanStock || value !== 'onVan')}
+      value={filter}
+      onChange={onChange}
+    />
   );
 }

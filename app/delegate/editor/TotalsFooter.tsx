@@ -5,6 +5,7 @@ import { FigureList } from '@/components/records/DocumentCard';
 import { Button, Notice } from '@/components/ui';
 import { calculateInvoiceTotals } from '@/domain/invoiceTotals';
 import { useDrafts } from '@/hooks/delegateRecords';
+import { useCustomerPosClass } from '@/hooks/posClasses';
 import { useReplica } from '@/hooks/replica';
 import { useCompany } from '@/hooks/services';
 import { t } from '@/lib/i18n';
@@ -22,7 +23,7 @@ export function TotalsFooter({
 }): ReactElement {
   const { taxRate, currency } = useCompany();
   const customer = useReplica((replica) => replica.customers.get(target.customerId));
-  const posClass = useReplica((replica) => customer && replica.posClasses.get(customer.posClassId));
+  const posClass = useCustomerPosClass(customer);
   const lines = useDrafts((draftsById) => draftsById[target.draftId]?.lines) ?? [];
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isIssueOpen, setIsIssueOpen] = useState(false);

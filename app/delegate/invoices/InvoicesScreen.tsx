@@ -7,8 +7,7 @@ import { InvoiceRow } from '@/components/records/RecordRows';
 import { TabHeader } from '@/components/TabHeader';
 import {
   Button,
-  Chip,
-  ChipBar,
+  ChoiceChips,
   EmptyState,
   ItemList,
   ListScreen,
@@ -26,6 +25,11 @@ import { HISTORY_DAYS } from '@/services/sync/retention';
 import { DraftRow, useDraftIds } from './DraftRow';
 import { filterInvoices, STATUS_FILTERS, type StatusFilter } from './invoiceFilters';
 import { getPeriodRange, PeriodChip, type Period } from './PeriodChip';
+
+const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({
+  value,
+  label: t(`invoices.statuses.${value}`),
+}));
 
 export function InvoicesScreen(): ReactElement {
   const navigation = useNavigation();
@@ -53,17 +57,12 @@ export function InvoicesScreen(): ReactElement {
   const toolbar = (
     <>
       <SearchField placeholder={t('invoices.search')} onSearch={setQuery} />
-      <ChipBar>
-        <PeriodChip period={period} today={today} onChange={setPeriod} />
-        {STATUS_FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            label={t(`invoices.statuses.${filter}`)}
-            isSelected={filter === status}
-            onPress={() => setStatus(filter)}
-          />
-        ))}
-      </ChipBar>
+      <ChoiceChips<StatusFilter>
+        leading={<PeriodChip period={period} today={today} onChange={setPeriod} />}
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={setStatus}
+      />
     </>
   );
   const emptyState = (
@@ -87,7 +86,7 @@ export function InvoicesScreen(): ReactElement {
     >
       <ItemList
         items={[...draftItems, ...invoices]}
-        scrollResetKey={status + query}
+        scrollResetKey={JSON.stringify([period, status, query])}
         renderItem={({ id }) => {
           const invoice = allInvoices.get(id);
           return invoice ? (

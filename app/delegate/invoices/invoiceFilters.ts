@@ -7,7 +7,7 @@ import type { DateRange, Invoice } from '@/domain/types';
 export const STATUS_FILTERS = ['all', 'issued', 'draft', 'void', 'error'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
-export interface InvoiceFilters {
+interface InvoiceFilters {
   /** `null` is every date. */
   range: DateRange | null;
   status: StatusFilter;

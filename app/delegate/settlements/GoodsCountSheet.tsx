@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -7,8 +6,8 @@ import {
   ItemList,
   NoMatchState,
   playSelectionHaptic,
-  SearchField,
   Sheet,
+  SheetSearchField,
   Text,
 } from '@/components/ui';
 import { completeCount } from '@/domain/goodsCount';
@@ -16,7 +15,6 @@ import { searchIndex } from '@/domain/search';
 import { createStockItem, type StockItem } from '@/domain/stockItems';
 import { useProductIndex } from '@/hooks/replica';
 import { t } from '@/lib/i18n';
-import { spacing } from '@/theme';
 
 import { CountEntrySheet } from './CountEntrySheet';
 import { GoodsCountRow } from './GoodsCountRow';
@@ -65,13 +63,7 @@ export function GoodsCountSheet({ goodsCount, onClose }: GoodsCountSheetProps): 
         footer={footer}
         hasList
       >
-        <View style={styles.search}>
-          <SearchField
-            placeholder={t('editor.search')}
-            onSearch={setQuery}
-            backgroundColor="surfaceVariant"
-          />
-        </View>
+        <SheetSearchField placeholder={t('editor.search')} onSearch={setQuery} />
         <ItemList
           items={items}
           scrollResetKey={query}
@@ -101,5 +93,3 @@ export function GoodsCountSheet({ goodsCount, onClose }: GoodsCountSheetProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg } });

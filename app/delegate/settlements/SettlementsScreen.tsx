@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState, ItemList, ListScreen, SectionHeader, StackHeader } from '@/components/ui';
-import { UnsettledCash } from '@/components/vans/HeaderAmount';
 import { SettlementRow } from '@/components/vans/SettlementRow';
+import { UnsettledCash } from '@/components/vans/UnsettledCash';
 import { VanFigures } from '@/components/vans/VanFigures';
 import { useProjection } from '@/hooks/delegateRecords';
 import { useWorkspace } from '@/hooks/services';

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getDirectionsUrl, openExternalUrl } from '@/components/customers/contactActions';
+import { getDirectionsUrl, openExternalUrl } from '@/components/customers/externalLinks';
 import { Button, ButtonRow, Card, Text } from '@/components/ui';
-import { getProjectedBalance } from '@/domain/projection';
 import type { Visit } from '@/domain/types';
-import { useProjection } from '@/hooks/delegateRecords';
+import { useProjectedBalance } from '@/hooks/delegateRecords';
 import { useReplica } from '@/hooks/replica';
 import { formatAmount, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -14,9 +13,7 @@ import { radius, spacing, useColors } from '@/theme';
 export function NextStopCard({ visit, onOpen }: { visit: Visit; onOpen(): void }): ReactElement {
   const colors = useColors();
   const customer = useReplica((replica) => replica.customers.get(visit.customerId));
-  const balance = useProjection((projection) =>
-    customer ? getProjectedBalance(projection, customer) : 0,
-  );
+  const balance = useProjectedBalance(customer);
   const directionsUrl = customer && getDirectionsUrl(customer);
   const details = joinDetails(
     customer?.address,

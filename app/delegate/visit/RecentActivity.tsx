@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HistoryRow } from '@/app/common/records/HistoryRow';
-import { Card, SectionHeader, Text } from '@/components/ui';
+import { EmptyCard, SectionHeader } from '@/components/ui';
 import { sortHistory } from '@/domain/customerHistory';
 import { useProjection } from '@/hooks/delegateRecords';
 import { t } from '@/lib/i18n';
@@ -30,13 +30,7 @@ export function RecentActivity({ customerId }: { customerId: string }): ReactEle
       {records.slice(0, MAX_RECORD_COUNT).map((record) => (
         <HistoryRow key={record.id} record={record} />
       ))}
-      {records.length === 0 && (
-        <Card>
-          <Text color="textMuted" isCentered>
-            {t('visit.noActivity')}
-          </Text>
-        </Card>
-      )}
+      {records.length === 0 && <EmptyCard message={t('visit.noActivity')} />}
     </View>
   );
 }

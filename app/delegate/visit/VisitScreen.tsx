@@ -5,10 +5,10 @@ import { BalanceSummary } from '@/components/customers/BalanceSummary';
 import { ContactActions } from '@/components/customers/contactActions';
 import { getOutcomeText } from '@/components/tours/VisitIcon';
 import { EmptyState, Notice, Screen, StackHeader } from '@/components/ui';
-import { getProjectedBalance } from '@/domain/projection';
 import { findVisit } from '@/domain/tours';
 import type { Visit } from '@/domain/types';
-import { useProjection } from '@/hooks/delegateRecords';
+import { useProjectedBalance, useProjection } from '@/hooks/delegateRecords';
+import { useCustomerPosClass } from '@/hooks/posClasses';
 import { useReplica } from '@/hooks/replica';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -22,10 +22,8 @@ import { VisitActions } from './VisitActions';
 export function VisitScreen({ route }: ScreenProps<'Visit'>): ReactElement {
   const target = route.params;
   const customer = useReplica((replica) => replica.customers.get(target.customerId));
-  const posClass = useReplica((replica) => customer && replica.posClasses.get(customer.posClassId));
-  const balance = useProjection((projection) =>
-    customer ? getProjectedBalance(projection, customer) : 0,
-  );
+  const posClass = useCustomerPosClass(customer);
+  const balance = useProjectedBalance(customer);
   const tour = useProjection((projection) =>
     target.tourId === null ? undefined : projection.tours.get(target.tourId),
   );

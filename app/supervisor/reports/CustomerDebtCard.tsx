@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui';
 import { sumCustomerDebt } from '@/domain/reports/figures';
-import { useReplica } from '@/hooks/replica';
+import { useHasPulled } from '@/hooks/replica';
 import { formatAmount } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
@@ -11,7 +11,7 @@ import { useCurrentCustomers } from './useCurrentCustomers';
 /** The debt comes from the replica's balances, so it does not depend on the report's dates. */
 export function CustomerDebtCard({ onPress }: { onPress(): void }): ReactElement | null {
   const customers = useCurrentCustomers();
-  const hasPulled = useReplica((replica) => replica.position !== null);
+  const hasPulled = useHasPulled();
 
   if (!hasPulled) return null;
   return (

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { QueryGate } from '@/components/DataStates';
 import { EmptyState, Icon, IconCircle, ListRow, OptionSheet } from '@/components/ui';
-import { useDelegates, useUsersQuery } from '@/hooks/users';
+import { useDelegateNameLookup, useDelegates, useUsersQuery } from '@/hooks/users';
 import { getInitials } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
@@ -15,6 +15,7 @@ interface DelegatePickerProps {
 export function DelegatePicker({ delegateId, onChange }: DelegatePickerProps): ReactElement {
   const usersQuery = useUsersQuery();
   const delegates = useDelegates();
+  const getDelegateName = useDelegateNameLookup();
   const [isOpen, setIsOpen] = useState(false);
 
   if (delegateId === null) {
@@ -29,8 +30,7 @@ export function DelegatePicker({ delegateId, onChange }: DelegatePickerProps): R
     );
   }
 
-  // The ranking can select a former delegate, who is not in `delegates`.
-  const name = usersQuery.data?.find((user) => user.id === delegateId)?.name ?? '';
+  const name = getDelegateName(delegateId);
   const options = delegates.map((delegate) => ({
     value: delegate.id,
     label: delegate.name,

@@ -1,12 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { QueryGate, StaleDataNotice } from '@/components/DataStates';
+import { PagedList } from '@/components/PagedList';
 import {
-  Chip,
-  ChipBar,
+  ChoiceChips,
   EmptyState,
-  ItemList,
   ListScreen,
   SegmentedControl,
   StackHeader,
@@ -18,6 +16,7 @@ import {
   useReviewItemsQuery,
   type ReviewCollection,
 } from '@/hooks/review';
+import { useDelegateNameLookup } from '@/hooks/users';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
@@ -25,9 +24,11 @@ import { DecisionSheet, type PendingDecision } from './DecisionSheet';
 import { FlaggedRecordCard } from './FlaggedRecordCard';
 import { RejectedRecordCard } from './RejectedRecordCard';
 import { formatReviewCount } from './reviewText';
-import { useDelegateNameLookup } from '../useDelegateNameLookup';
 
-const STATUSES = ['open', 'closed'] as const;
+const STATUS_OPTIONS = (['open', 'closed'] as const).map((value) => ({
+  value,
+  label: t(`review.statuses.${value}`),
+}));
 const EMPTY_APPEARANCES = {
   open: { icon: 'check-circle', tone: 'success' },
   closed: { icon: 'inbox', tone: 'textMuted' },
@@ -44,10 +45,6 @@ export function ReviewScreen(): ReactElement {
   const [status, setStatus] = useState<ReviewItem['status']>('open');
   const [pendingDecision, setPendingDecision] = useState<PendingDecision | null>(null);
   const itemsQuery = useReviewItemsQuery(collection, status);
-
-  function loadNextPage(): void {
-    if (itemsQuery.hasNextPage && !itemsQuery.isFetching) void itemsQuery.fetchNextPage();
-  }
 
   const collectionOptions = REVIEW_COLLECTIONS.map((value) => {
     const count = counts?.[value] ?? 0;
@@ -70,22 +67,17 @@ export function ReviewScreen(): ReactElement {
     </StackHeader>
   );
   const toolbar = (
-    <ChipBar>
-      {STATUSES.map((value) => (
-        <Chip
-          key={value}
-          label={t(`review.statuses.${value}`)}
-          isSelected={value === status}
-          onPress={() => setStatus(value)}
-        />
-      ))}
-    </ChipBar>
+    <ChoiceChips<ReviewItem['status']>
+      options={STATUS_OPTIONS}
+      value={status}
+      onChange={setStatus}
+    />
   );
 
   return (
     <ListScreen header={header} toolbar={toolbar}>
-      <ItemList
-        items={itemsQuery.data ?? []}
+      <PagedList
+        query={itemsQuery}
         scrollResetKey={`${collection}/${status}`}
         renderItem={(item) =>
           'reason' in item ? (
@@ -98,18 +90,14 @@ export function ReviewScreen(): ReactElement {
             <FlaggedRecordCard flag={item} delegateName={getDelegateName(item.delegateId)} />
           )
         }
-        header={itemsQuery.isError && <StaleDataNotice query={itemsQuery} />}
-        placeholder={
-          <QueryGate query={itemsQuery}>
-            <EmptyState
-              {...EMPTY_APPEARANCES[status]}
-              title={t(`review.empty.${status}`)}
-              hint={t(`review.emptyHints.${collection}`)}
-            />
-          </QueryGate>
+        emptyState={
+          <EmptyState
+            {...EMPTY_APPEARANCES[status]}
+            title={t(`review.empty.${status}`)}
+            hint={t(`review.emptyHints.${collection}`)}
+          />
         }
         onRefresh={() => queryClient.invalidateQueries()}
-        onEndReached={loadNextPage}
       />
       {pendingDecision && (
         <DecisionSheet {...pendingDecision} onClose={() => setPendingDecision(null)} />

@@ -1,6 +1,5 @@
 import { xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -9,15 +8,14 @@ import {
   ItemList,
   NoMatchState,
   Notice,
-  SearchField,
   Sheet,
+  SheetSearchField,
 } from '@/components/ui';
 import { LIMITS } from '@/domain/limits';
 import { searchIndex } from '@/domain/search';
 import { useCustomerIndex, useReplica } from '@/hooks/replica';
 import { joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { spacing } from '@/theme';
 
 interface CustomerPickerSheetProps {
   /** The customers that are already on the route. */
@@ -83,13 +81,7 @@ export function CustomerPickerSheet({
       footer={footer}
       hasList
     >
-      <View style={styles.search}>
-        <SearchField
-          placeholder={t('customer.search')}
-          onSearch={setQuery}
-          backgroundColor="surfaceVariant"
-        />
-      </View>
+      <SheetSearchField placeholder={t('customer.search')} onSearch={setQuery} />
       <ItemList
         items={customers}
         scrollResetKey={query}
@@ -107,5 +99,3 @@ export function CustomerPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg } });

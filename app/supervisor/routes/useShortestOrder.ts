@@ -10,7 +10,7 @@ import { t } from '@/lib/i18n';
 /** The search blocks the JavaScript thread, so the button's spinner has to render before it. */
 const SPINNER_RENDER_DELAY_MS = 50;
 
-export interface Reordering {
+interface Reordering {
   previousIds: string[];
   newIds: string[];
   savedDistanceM: number;

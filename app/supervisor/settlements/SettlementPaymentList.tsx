@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { PagedList } from '@/components/PagedList';
-import { getPaymentAppearance } from '@/components/records/RecordRows';
+import { getPaymentAppearance } from '@/components/records/recordAppearances';
 import { IconCircle, ListRow, Notice, SectionHeader } from '@/components/ui';
 import type { Settlement } from '@/domain/types';
 import { useSettlementPaymentsQuery } from '@/hooks/vans';

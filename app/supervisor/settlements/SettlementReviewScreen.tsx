@@ -5,11 +5,11 @@ import { QueryGate } from '@/components/DataStates';
 import { Button, ListScreen, Screen, StackHeader } from '@/components/ui';
 import { SettlementDetails } from '@/components/vans/SettlementDetails';
 import { useDocumentQuery } from '@/hooks/documents';
+import { useDelegateNameLookup } from '@/hooks/users';
 import { t } from '@/lib/i18n';
 
 import { ApprovalSheet } from './ApprovalSheet';
 import { SettlementPaymentList } from './SettlementPaymentList';
-import { useDelegateNameLookup } from '../useDelegateNameLookup';
 
 export function SettlementReviewScreen({ route }: ScreenProps<'SettlementReview'>): ReactElement {
   const query = useDocumentQuery('settlements', route.params.settlementId);

@@ -6,9 +6,8 @@ import { QueryGate, StaleDataNotice } from '@/components/DataStates';
 import { EmptyState, ItemList } from '@/components/ui';
 import { SettlementRow } from '@/components/vans/SettlementRow';
 import type { Settlement } from '@/domain/types';
+import { useDelegateNameLookup } from '@/hooks/users';
 import { t } from '@/lib/i18n';
-
-import { useDelegateNameLookup } from '../useDelegateNameLookup';
 
 export function SubmittedSettlementList({
   query,

@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPaymentAppearance, getUncountedAppearance } from '@/components/records/RecordRows';
+import {
+  getPaymentAppearance,
+  getUncountedAppearance,
+} from '@/components/records/recordAppearances';
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { isInvoiceRejected } from '@/domain/invoices';
 import type { Invoice, MinorUnits, Payment } from '@/domain/types';

@@ -1,8 +1,8 @@
 import { useDeviceSyncTimesQuery } from '@/hooks/tours';
+import { useDelegateNameLookup } from '@/hooks/users';
 import { useToday } from '@/hooks/useToday';
 
 import { describeDeviceSync } from './tourText';
-import { useDelegateNameLookup } from '../useDelegateNameLookup';
 
 export interface DelegateStatus {
   name: string;

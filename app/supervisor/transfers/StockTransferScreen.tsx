@@ -7,6 +7,7 @@ import { ProductSearchField } from '@/components/scanning/ProductSearchField';
 import { ChoiceChips, ListScreen, Screen, StackHeader } from '@/components/ui';
 import { getExpectedStock } from '@/domain/settlements';
 import type { StockLine } from '@/domain/types';
+import { useDelegateNameLookup } from '@/hooks/users';
 import { useVan } from '@/hooks/vans';
 import { formatNumber } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -15,7 +16,6 @@ import { TransferFooter } from './TransferFooter';
 import { TransferProductList, type TransferFilter } from './TransferProductList';
 import { FullUnloadShortcut, PreviousLoadShortcut } from './TransferShortcuts';
 import { useTransferForm } from './useTransferForm';
-import { useDelegateNameLookup } from '../useDelegateNameLookup';
 
 export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): ReactElement {
   const { delegateId, kind } = route.params;

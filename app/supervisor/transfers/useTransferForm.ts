@@ -14,7 +14,7 @@ import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { getValidationText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
 
-export type TransferTarget = Pick<StockTransferRequest, 'delegateId' | 'kind'>;
+type TransferTarget = Pick<StockTransferRequest, 'delegateId' | 'kind'>;
 
 export interface TransferForm extends Pick<
   SchemaForm<StockTransferRequest>,

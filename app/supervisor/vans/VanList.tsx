@@ -7,13 +7,11 @@ import { QueryGate, StaleDataNotice } from '@/components/DataStates';
 import { Badge, EmptyState, IconCircle, ItemList, ListRow } from '@/components/ui';
 import { listFleetVans } from '@/domain/fleet';
 import type { Settlement, Van } from '@/domain/types';
-import { useDelegates, useUsersQuery } from '@/hooks/users';
+import { useDelegateNameLookup, useDelegates, useUsersQuery } from '@/hooks/users';
 import { useToday } from '@/hooks/useToday';
 import { formatAmount, formatNumber, getInitials } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { describeLastSettlement } from '@/lib/vanText';
-
-import { useDelegateNameLookup } from '../useDelegateNameLookup';
 
 interface VanListProps {
   query: UseQueryResult<Van[]>;

@@ -13,8 +13,8 @@ import {
   SegmentedControl,
   StackHeader,
 } from '@/components/ui';
-import { UnsettledCash } from '@/components/vans/HeaderAmount';
 import { StockList } from '@/components/vans/StockList';
+import { UnsettledCash } from '@/components/vans/UnsettledCash';
 import { VanFigures } from '@/components/vans/VanFigures';
 import { useCompany } from '@/hooks/services';
 import { useVan } from '@/hooks/vans';

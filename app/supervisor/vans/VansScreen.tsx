@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
+import { HeadlineAmount } from '@/components/HeadlineAmount';
 import { ListScreen, SegmentedControl, StackHeader } from '@/components/ui';
-import { HeaderAmount } from '@/components/vans/HeaderAmount';
 import { useSubmittedSettlementsQuery, useVansQuery } from '@/hooks/vans';
 import { createCountOptions } from '@/lib/countOptions';
 import { joinDetails } from '@/lib/format';
@@ -24,7 +24,7 @@ export function VansScreen(): ReactElement {
   const header = (
     <StackHeader title={t('vans.title')}>
       {vansWithCash && (
-        <HeaderAmount
+        <HeadlineAmount
           label={t('settlement.unsettledCash')}
           amount={sumBy(vansWithCash, (van) => van.unsettledAmounts.cash)}
           caption={t('vans.cashHolders', createCountOptions(vansWithCash.length))}

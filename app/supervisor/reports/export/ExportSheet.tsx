@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FormError } from '@/components/form';
 import { Button, ProgressBar, RadioCards, Sheet, Text, type IconName } from '@/components/ui';
 import type { Report, ReportScope } from '@/domain/api/reports';
-import { formatNumber } from '@/lib/format';
+import { createCountOptions } from '@/lib/countOptions';
 import { t } from '@/lib/i18n';
 import { EXPORT_KINDS, type ExportKind } from '@/services/export/exportReport';
 
@@ -41,10 +41,7 @@ export function ExportSheet({ scope, report, onClose }: ExportSheetProps): React
     errorMessage,
   } = useReportExport(scope, report, onClose);
 
-  const progressText = t('reports.export.progress', {
-    count: progress.rowCount,
-    formattedCount: formatNumber(progress.rowCount),
-  });
+  const progressText = t('reports.export.progress', createCountOptions(progress.rowCount));
   const footer = (
     <>
       {isRunning && <Text color="textMuted">{progressText}</Text>}

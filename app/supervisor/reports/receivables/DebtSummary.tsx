@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { HeadlineAmount } from '@/components/HeadlineAmount';
 import { FigureRow, Gradient, ProgressBar } from '@/components/ui';
 import { AGING_BUCKETS, type Receivables } from '@/domain/receivables';
-import { formatAmount, formatNumber } from '@/lib/format';
+import { createCountOptions } from '@/lib/countOptions';
+import { formatAmount } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { radius, spacing } from '@/theme';
 
@@ -19,10 +20,7 @@ export function DebtSummary({ receivables }: { receivables: Receivables }): Reac
         <HeadlineAmount
           label={t('reports.customerDebt')}
           amount={totalDebt}
-          caption={t('receivables.debtorCount', {
-            count: debtors.length,
-            formattedCount: formatNumber(debtors.length),
-          })}
+          caption={t('receivables.debtorCount', createCountOptions(debtors.length))}
         />
       </Gradient>
       <ReportCard title={t('receivables.agingTitle')}>

@@ -2,15 +2,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { ReplicaGate } from '@/components/DataStates';
 import {
-  Card,
   Chip,
   ChipBar,
+  EmptyCard,
   EmptyState,
   ItemList,
   ListScreen,
   Notice,
   SectionHeader,
-  Text,
 } from '@/components/ui';
 import {
   AGING_BUCKETS,
@@ -67,11 +66,7 @@ export function ReceivablesView({ renderHeader }: ReportViewProps): ReactElement
     </>
   );
   const placeholder = hasDebt ? (
-    <Card>
-      <Text color="textMuted" isCentered>
-        {t('receivables.emptyBucket')}
-      </Text>
-    </Card>
+    <EmptyCard message={t('receivables.emptyBucket')} />
   ) : (
     <ReplicaGate>
       <EmptyState

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryGate } from '@/components/DataStates';
-import { Card, SectionHeader, Text } from '@/components/ui';
+import { EmptyCard, SectionHeader } from '@/components/ui';
 import type { ReportScope } from '@/domain/api/reports';
 import { useDocumentsQuery } from '@/hooks/documents';
 import { t } from '@/lib/i18n';
@@ -41,11 +41,7 @@ export function RecentTours({
         {toursQuery.data?.map((tour) => (
           <ReportTourRow key={tour.id} tour={tour} />
         ))}
-        {toursQuery.data?.length === 0 && (
-          <Card>
-            <Text color="textMuted">{t('reports.records.empty.tours')}</Text>
-          </Card>
-        )}
+        {toursQuery.data?.length === 0 && <EmptyCard message={t('reports.records.empty.tours')} />}
       </QueryGate>
     </View>
   );

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconCircle, ListRow } from '@/components/ui';
 import type { ReportScope } from '@/domain/api/reports';
 import type { MinorUnits, SummaryTotals } from '@/domain/types';
-import { formatAmount, formatNumber, joinDetails } from '@/lib/format';
+import { createCountOptions } from '@/lib/countOptions';
+import { formatAmount, joinDetails } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { formatInvoiceCount } from '@/lib/reportText';
 import { spacing } from '@/theme';
@@ -29,10 +30,7 @@ export function RecordLinks({
     },
     {
       kind: 'creditNotes',
-      description: t('reports.creditNoteCount', {
-        count: totals.creditNoteCount,
-        formattedCount: formatNumber(totals.creditNoteCount),
-      }),
+      description: t('reports.creditNoteCount', createCountOptions(totals.creditNoteCount)),
       amount: totals.returns,
     },
     { kind: 'payments', description: t('reports.figures.collected'), amount: totals.collected },

@@ -1,4 +1,4 @@
-import { RECORD_ICONS } from '@/components/records/RecordRows';
+import { RECORD_ICONS } from '@/components/records/recordAppearances';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/theme';
 
