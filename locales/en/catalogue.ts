@@ -1,16 +1,3 @@
-import type { CatalogueErrorCode } from '@/domain/api/catalogue';
-
-export const catalogueErrors: Record<CatalogueErrorCode, string> = {
-  skuTaken: 'Another product has this SKU',
-  barcodeTaken: 'Another product has this barcode',
-  posClassNameTaken: 'Another POS class has this name',
-  posClassInUse: 'This POS class has customers, so it cannot be deleted.',
-  posClassDeleted: 'This POS class has been deleted. Choose another.',
-  customerCodeTaken: 'Another customer has this code. It may be an archived one.',
-  customerHasRecords: 'This customer has invoices or payments, and cannot be deleted.',
-  openingBalancePosted: 'This customer was already saved with another opening balance',
-};
-
 export const catalogueTexts = {
   productList: {
     title: 'Products',

@@ -1,7 +1,8 @@
-import type { CoreErrorCode } from '@/domain/errors';
+import type { ErrorCode } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
 import type { ValidationKey } from '@/domain/schemas/messages';
 
-export const coreErrors: Record<CoreErrorCode, string> = {
+export const errors: Record<ErrorCode, string> = {
   sessionExpired: 'Your session has ended. Sign in again.',
   accountUnknown: 'This account does not belong to a company. Ask your admin to add you.',
   accountDeactivated: 'Your account has been deactivated. Contact your admin.',
@@ -32,6 +33,43 @@ export const coreErrors: Record<CoreErrorCode, string> = {
     'This was already saved before your last changes. Go back and check the van’s stock.',
   clockWrong: 'This device’s date is wrong. Correct it and try again.',
   invalidTourState: 'This tour has changed, so this is no longer possible.',
+
+  skuTaken: 'Another product has this SKU',
+  barcodeTaken: 'Another product has this barcode',
+  posClassNameTaken: 'Another POS class has this name',
+  posClassInUse: 'This POS class has customers, so it cannot be deleted.',
+  posClassDeleted: 'This POS class has been deleted. Choose another.',
+  customerCodeTaken: 'Another customer has this code. It may be an archived one.',
+  customerHasRecords: 'This customer has invoices or payments, and cannot be deleted.',
+  openingBalancePosted: 'This customer was already saved with another opening balance',
+
+  currencyLocked: 'The currency is fixed after the first invoice or payment',
+  emailTaken: 'Another account already uses this e-mail address',
+  supervisorUnavailable: 'Choose an active supervisor',
+  supervisorHasDelegates: 'Choose a supervisor to take over their delegates',
+  deviceIdTaken: 'This device is already registered',
+  deviceLabelTaken: 'Another device has, or once had, this label',
+  deviceIdentityLocked: 'This is fixed, because a delegate has signed in on the device',
+  deviceDelegateUnavailable: 'Choose an active delegate',
+
+  routeHasNoCustomers: 'Every customer on this route is archived or deleted',
+  tourDelegateUnavailable: 'This person is no longer an active delegate',
+  tourDateInPast: 'Choose today or a later date',
+  tourDateTooLate: `A tour can be assigned up to ${LIMITS.tourLeadDays} days ahead`,
+
+  reportRangeTooLong: `A report can cover up to ${LIMITS.reportRangeDays} days. Choose a shorter range.`,
+
+  importFileTooLarge: 'A file can be up to {{maxMegabytes}} MB. Split it and import each part.',
+  importTooManyRows: 'A file can have up to {{maxRowCount}} rows. Split it and import each part.',
+  importNoRows: 'It needs a row of column names, and at least one row below it.',
+  importNotUtf8:
+    'Open it in your spreadsheet program and save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
+  importInvalidQuotes:
+    'Row {{rowNumber}} has a quotation mark (") that is misplaced or never closed. Correct it, or save the file as .xlsx.',
+  importInvalidWorkbook:
+    'The workbook is damaged or has a password. Save it again without a password, or as “CSV UTF-8”.',
+  importWorkbookTooLarge:
+    'The workbook is too large to open. Save only the sheet that you need, with up to {{maxRowCount}} rows, as “CSV UTF-8”.',
 };
 
 export const validation: Record<ValidationKey, string> = {

@@ -1,18 +1,4 @@
-import type { ImportErrorCode, ImportFieldName } from '@/domain/api/imports';
-
-export const importErrors: Record<ImportErrorCode, string> = {
-  importFileTooLarge: 'A file can be up to {{maxMegabytes}} MB. Split it and import each part.',
-  importTooManyRows: 'A file can have up to {{maxRowCount}} rows. Split it and import each part.',
-  importNoRows: 'It needs a row of column names, and at least one row below it.',
-  importNotUtf8:
-    'Open it in your spreadsheet program and save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
-  importInvalidQuotes:
-    'Row {{rowNumber}} has a quotation mark (") that is misplaced or never closed. Correct it, or save the file as .xlsx.',
-  importInvalidWorkbook:
-    'The workbook is damaged or has a password. Save it again without a password, or as “CSV UTF-8”.',
-  importWorkbookTooLarge:
-    'The workbook is too large to open. Save only the sheet that you need, with up to {{maxRowCount}} rows, as “CSV UTF-8”.',
-};
+import type { ImportFieldName } from '@/domain/api/imports';
 
 /** Also the headers of an export, so each must be in `FIELD_HEADERS`. */
 const importFields: Record<ImportFieldName, string> = {

@@ -1,39 +1,35 @@
 import { account } from './account';
-import { accountTexts } from './accounts';
-import { catalogueErrors, catalogueTexts } from './catalogue';
+import { catalogueTexts } from './catalogue';
 import { common } from './common';
+import { correctionTexts } from './corrections';
 import { delegateTexts } from './delegate';
-import { coreErrors, validation } from './errors';
+import { errors, validation } from './errors';
 import { hardwareTexts } from './hardware';
-import { importErrors, importTexts } from './imports';
-import { organizationErrors, organizationTexts } from './organization';
-import { planningErrors, planningTexts } from './planning';
+import { importTexts } from './imports';
+import { organizationTexts } from './organization';
+import { planningTexts } from './planning';
 import { recordTexts } from './records';
-import { reportErrors, reportTexts } from './reports';
+import { reportTexts } from './reports';
 import { signIn } from './signIn';
+import { statementTexts } from './statements';
 import { vanTexts } from './vans';
 
+/** A `*Texts` object holds several top-level keys, which no other file may repeat. */
 export const en = {
-  common,
-  validation,
-  errors: {
-    ...coreErrors,
-    ...catalogueErrors,
-    ...organizationErrors,
-    ...planningErrors,
-    ...reportErrors,
-    ...importErrors,
-  },
-  signIn,
   account,
-  ...recordTexts,
-  ...delegateTexts,
+  common,
+  errors,
+  signIn,
+  validation,
   ...catalogueTexts,
+  ...correctionTexts,
+  ...delegateTexts,
+  ...hardwareTexts,
+  ...importTexts,
   ...organizationTexts,
   ...planningTexts,
+  ...recordTexts,
   ...reportTexts,
-  ...accountTexts,
+  ...statementTexts,
   ...vanTexts,
-  ...importTexts,
-  ...hardwareTexts,
 };

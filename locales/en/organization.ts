@@ -1,16 +1,3 @@
-import type { OrganizationErrorCode } from '@/domain/api/organization';
-
-export const organizationErrors: Record<OrganizationErrorCode, string> = {
-  currencyLocked: 'The currency is fixed after the first invoice or payment',
-  emailTaken: 'Another account already uses this e-mail address',
-  supervisorUnavailable: 'Choose an active supervisor',
-  supervisorHasDelegates: 'Choose a supervisor to take over their delegates',
-  deviceIdTaken: 'This device is already registered',
-  deviceLabelTaken: 'Another device has, or once had, this label',
-  deviceIdentityLocked: 'This is fixed, because a delegate has signed in on the device',
-  deviceDelegateUnavailable: 'Choose an active delegate',
-};
-
 const company = {
   setup: {
     title: 'Company setup',

@@ -1,13 +1,3 @@
-import type { PlanningErrorCode } from '@/domain/api/planning';
-import { LIMITS } from '@/domain/limits';
-
-export const planningErrors: Record<PlanningErrorCode, string> = {
-  routeHasNoCustomers: 'Every customer on this route is archived or deleted',
-  tourDelegateUnavailable: 'This person is no longer an active delegate',
-  tourDateInPast: 'Choose today or a later date',
-  tourDateTooLate: `A tour can be assigned up to ${LIMITS.tourLeadDays} days ahead`,
-};
-
 export const planningTexts = {
   routes: {
     count_one: '{{count}} route',

@@ -1,11 +1,5 @@
-import type { ReportErrorCode } from '@/domain/api/reports';
-import { LIMITS } from '@/domain/limits';
 import type { FigureName } from '@/domain/reports/figures';
 import type { RangePreset } from '@/domain/reports/ranges';
-
-export const reportErrors: Record<ReportErrorCode, string> = {
-  reportRangeTooLong: `A report can cover up to ${LIMITS.reportRangeDays} days. Choose a shorter range.`,
-};
 
 const figures: Record<FigureName, string> = {
   tourCount: 'Tours',
