@@ -8,7 +8,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 
 import { RequiredFormScreen } from './RequiredFormScreen';
-import { CompanyFields } from '../admin/company/CompanyFields';
+import { CompanyFields } from '../common/CompanyFields';
 
 export function CompanySetupScreen(): ReactElement {
   const { session, dependencies } = useServices();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { CopyButton } from '@/components/CopyButton';
 import { Notice } from '@/components/ui';
 import type { ErrorCode } from '@/domain/errors';
-import { useHardwareId } from '@/hooks/device';
+import { useHardwareId } from '@/hooks/ownDevice';
 import { getErrorCodeText } from '@/lib/errorText';
 import { t } from '@/lib/i18n';
 

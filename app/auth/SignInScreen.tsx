@@ -4,7 +4,7 @@ import { EmailField, PasswordField } from '@/components/form';
 import { Button, Notice, Screen } from '@/components/ui';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { credentialsSchema } from '@/domain/schemas/session';
-import { useUnsentOperationCount } from '@/hooks/device';
+import { useUnsentOperationCount } from '@/hooks/ownDevice';
 import { useServices } from '@/hooks/services';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';

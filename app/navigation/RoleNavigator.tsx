@@ -9,6 +9,7 @@ import type { ScreenName, StackParams } from './types';
 import { AccountScreen } from '../common/account/AccountScreen';
 import { ChangePasswordScreen } from '../common/account/ChangePasswordScreen';
 import { PrinterScreen } from '../common/printer/PrinterScreen';
+import { StatementScreen } from '../common/statements/StatementScreen';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -22,6 +23,7 @@ export function RoleNavigator(): ReactElement {
       <Stack.Screen name="Tabs">{() => <Tabs tabs={tabs} />}</Stack.Screen>
       <Stack.Screen name="Account">{() => <AccountScreen links={accountLinks} />}</Stack.Screen>
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Statement" component={StatementScreen} />
       {receiptPrinter && (
         <Stack.Screen name="Printer">
           {() => <PrinterScreen bluetooth={receiptPrinter.bluetooth} />}

@@ -1,34 +1,45 @@
+import type { Invoice } from '@/domain/types';
 import type { SaleTarget } from '@/services/sales/customerDocuments';
 import type { DraftTarget } from '@/services/sales/drafts';
 
-import type { ScreenMap, TabDefinition } from './types';
-import { CustomersScreen } from '../delegate/CustomersScreen';
+import type { ScreenMap } from './types';
 import { InvoiceEditorScreen } from '../delegate/editor/InvoiceEditorScreen';
 import { InvoiceScreen } from '../delegate/invoices/InvoiceScreen';
-import { InvoicesScreen } from '../delegate/invoices/InvoicesScreen';
 import { ReceiptScreen } from '../delegate/payments/ReceiptScreen';
-import { SyncScreen } from '../delegate/sync/SyncScreen';
-import { TodayScreen } from '../delegate/today/TodayScreen';
+import { CreditNoteScreen } from '../delegate/returns/CreditNoteScreen';
+import { ReturnScreen } from '../delegate/returns/ReturnScreen';
+import { NewSettlementScreen } from '../delegate/settlements/NewSettlementScreen';
+import { SettlementScreen } from '../delegate/settlements/SettlementScreen';
+import { SettlementsScreen } from '../delegate/settlements/SettlementsScreen';
+import { VanStockScreen } from '../delegate/VanStockScreen';
 import { VisitScreen } from '../delegate/visit/VisitScreen';
 
 export type DelegateParams = {
   Visit: SaleTarget;
   InvoiceEditor: DraftTarget;
-  /** `isNew` is set directly after issuing, and offers the way to the next stop. */
-  Invoice: { invoiceId: string; isNew?: boolean };
-  Receipt: { paymentId: string; isNew?: boolean };
+  Invoice: { invoiceId: string } & NewRecordParams;
+  Receipt: { paymentId: string } & NewRecordParams;
+  /** The invoice as it was when the form opened. Issuing checks the current one. */
+  Return: { invoice: Invoice };
+  CreditNote: { creditNoteId: string } & NewRecordParams;
+  VanStock: undefined;
+  Settlements: undefined;
+  NewSettlement: undefined;
+  Settlement: { settlementId: string } & NewRecordParams;
 };
+
+/** `isNew` is set directly after the record is made, and offers the way back to the tabs. */
+type NewRecordParams = { isNew?: boolean };
 
 export const DELEGATE_SCREENS: ScreenMap<DelegateParams> = {
   Visit: VisitScreen,
   InvoiceEditor: InvoiceEditorScreen,
   Invoice: InvoiceScreen,
   Receipt: ReceiptScreen,
+  Return: ReturnScreen,
+  CreditNote: CreditNoteScreen,
+  VanStock: VanStockScreen,
+  Settlements: SettlementsScreen,
+  NewSettlement: NewSettlementScreen,
+  Settlement: SettlementScreen,
 };
-
-export const DELEGATE_TABS: TabDefinition[] = [
-  { name: 'Today', icon: 'map-pin', component: TodayScreen },
-  { name: 'Customers', icon: 'shopping-bag', component: CustomersScreen },
-  { name: 'Invoices', icon: 'file-text', component: InvoicesScreen },
-  { name: 'Sync', icon: 'refresh-cw', component: SyncScreen },
-];

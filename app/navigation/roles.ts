@@ -1,53 +1,65 @@
 import type { Role } from '@/domain/types';
+import { t } from '@/lib/i18n';
 
-import { DELEGATE_ACCOUNT_SCREENS, OFFICE_ACCOUNT_SCREENS } from './accountScreens';
-import { CATALOGUE_SCREENS, CATALOGUE_TABS, CUSTOMER_TABS } from './catalogueScreens';
-import { DELEGATE_SCREENS, DELEGATE_TABS } from './delegateScreens';
-import {
-  COMPANY_SETTINGS_LINKS,
-  CREDIT_SETTING_LINKS,
-  ORGANIZATION_SCREENS,
-  ORGANIZATION_TABS,
-} from './organizationScreens';
-import { PLANNING_SCREENS, PLANNING_TABS } from './planningScreens';
-import { REPORT_LINKS, REPORT_SCREENS, REPORT_TABS } from './reportScreens';
+import { ADMIN_SCREENS } from './adminScreens';
+import { DELEGATE_SCREENS } from './delegateScreens';
+import { OFFICE_SCREENS } from './officeScreens';
 import type { AccountLink, ScreenMap, StackParams, TabDefinition } from './types';
-import { ADMIN_VAN_LINKS, DELEGATE_VAN_SCREENS, OFFICE_VAN_SCREENS } from './vanScreens';
+import { CatalogueScreen } from '../admin/catalogue/CatalogueScreen';
+import { DevicesScreen } from '../admin/devices/DevicesScreen';
+import { PeopleScreen } from '../admin/people/PeopleScreen';
+import { CustomersScreen } from '../delegate/CustomersScreen';
+import { InvoicesScreen } from '../delegate/invoices/InvoicesScreen';
+import { SyncScreen } from '../delegate/sync/SyncScreen';
+import { TodayScreen } from '../delegate/today/TodayScreen';
+import { CustomerListScreen } from '../office/customers/CustomerListScreen';
+import { ReportsTabScreen } from '../office/reports/ReportsScreen';
+import { RoutesScreen } from '../office/routes/RoutesScreen';
+import { ToursScreen } from '../office/tours/ToursScreen';
 
 interface RoleNavigation {
   tabs: TabDefinition[];
-  screens: Partial<ScreenMap<StackParams>>;
   accountLinks: AccountLink[];
+  /** In addition to the screens that `RoleNavigator` registers for every role. */
+  screens: Partial<ScreenMap<StackParams>>;
 }
 
 export const ROLE_NAVIGATION: Record<Role, RoleNavigation> = {
   admin: {
-    tabs: [...ORGANIZATION_TABS, ...CATALOGUE_TABS, ...CUSTOMER_TABS],
-    screens: {
-      ...ORGANIZATION_SCREENS,
-      ...CATALOGUE_SCREENS,
-      ...PLANNING_SCREENS,
-      ...REPORT_SCREENS,
-      ...OFFICE_ACCOUNT_SCREENS,
-      ...OFFICE_VAN_SCREENS,
-    },
-    accountLinks: [...COMPANY_SETTINGS_LINKS, ...REPORT_LINKS, ...ADMIN_VAN_LINKS],
+    tabs: [
+      { name: 'People', icon: 'users', component: PeopleScreen },
+      { name: 'Devices', icon: 'smartphone', component: DevicesScreen },
+      { name: 'Catalogue', icon: 'package', component: CatalogueScreen },
+      { name: 'Customers', icon: 'shopping-bag', component: CustomerListScreen },
+    ],
+    accountLinks: [
+      { screenName: 'CompanySettings', icon: 'briefcase', title: t('company.settings') },
+      { screenName: 'CreditSetting', icon: 'credit-card', title: t('creditSetting.title') },
+      { screenName: 'AdminReports', icon: 'bar-chart-2', title: t('common.tabs.Reports') },
+      { screenName: 'Vans', icon: 'truck', title: t('vans.title') },
+    ],
+    screens: { ...OFFICE_SCREENS, ...ADMIN_SCREENS },
   },
   supervisor: {
-    tabs: [...PLANNING_TABS, ...REPORT_TABS, ...CUSTOMER_TABS],
-    screens: {
-      ...ORGANIZATION_SCREENS,
-      ...CATALOGUE_SCREENS,
-      ...PLANNING_SCREENS,
-      ...REPORT_SCREENS,
-      ...OFFICE_ACCOUNT_SCREENS,
-      ...OFFICE_VAN_SCREENS,
-    },
-    accountLinks: CREDIT_SETTING_LINKS,
+    tabs: [
+      { name: 'Routes', icon: 'map', component: RoutesScreen },
+      { name: 'Tours', icon: 'truck', component: ToursScreen },
+      { name: 'Reports', icon: 'bar-chart-2', component: ReportsTabScreen },
+      { name: 'Customers', icon: 'shopping-bag', component: CustomerListScreen },
+    ],
+    accountLinks: [
+      { screenName: 'CreditSetting', icon: 'credit-card', title: t('creditSetting.title') },
+    ],
+    screens: OFFICE_SCREENS,
   },
   delegate: {
-    tabs: DELEGATE_TABS,
-    screens: { ...DELEGATE_SCREENS, ...DELEGATE_ACCOUNT_SCREENS, ...DELEGATE_VAN_SCREENS },
+    tabs: [
+      { name: 'Today', icon: 'map-pin', component: TodayScreen },
+      { name: 'Customers', icon: 'shopping-bag', component: CustomersScreen },
+      { name: 'Invoices', icon: 'file-text', component: InvoicesScreen },
+      { name: 'Sync', icon: 'refresh-cw', component: SyncScreen },
+    ],
     accountLinks: [],
+    screens: DELEGATE_SCREENS,
   },
 };

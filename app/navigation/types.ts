@@ -5,13 +5,9 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components/ui';
 import type { common } from '@/locales/en/common';
 
-import type { DelegateAccountParams, OfficeAccountParams } from './accountScreens';
-import type { CatalogueParams } from './catalogueScreens';
+import type { AdminParams } from './adminScreens';
 import type { DelegateParams } from './delegateScreens';
-import type { OrganizationParams } from './organizationScreens';
-import type { PlanningParams } from './planningScreens';
-import type { ReportParams } from './reportScreens';
-import type { DelegateVanParams, OfficeVanParams } from './vanScreens';
+import type { OfficeParams } from './officeScreens';
 
 export type TabName = keyof typeof common.tabs;
 export type TabParams = Record<TabName, undefined>;
@@ -21,18 +17,10 @@ type CommonParams = {
   Account: undefined;
   ChangePassword: undefined;
   Printer: undefined;
+  Statement: { customerId: string };
 };
 
-export type StackParams = CommonParams &
-  CatalogueParams &
-  DelegateParams &
-  OrganizationParams &
-  PlanningParams &
-  ReportParams &
-  DelegateAccountParams &
-  OfficeAccountParams &
-  DelegateVanParams &
-  OfficeVanParams;
+export type StackParams = CommonParams & DelegateParams & OfficeParams & AdminParams;
 export type ScreenName = keyof StackParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
 

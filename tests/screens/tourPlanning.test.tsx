@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { formatFullDate } from '@/app/supervisor/tours/tourText';
+import { formatFullDate } from '@/app/office/tours/tourText';
 import { skipVisit, startTour } from '@/services/sales/tours';
 import {
   addDelegate,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { ImportHeaderAction } from '@/components/ImportHeaderAction';
 import { TabHeader } from '@/components/TabHeader';
 import { SegmentedControl, type Option } from '@/components/ui';
 import { useHasPulled, useReplica } from '@/hooks/replica';
@@ -9,7 +10,6 @@ import { t } from '@/lib/i18n';
 
 import { PosClassesSection } from './PosClassesSection';
 import { ProductsSection } from './ProductsSection';
-import { ImportHeaderAction } from '../imports/ImportHeaderAction';
 
 type SectionName = 'products' | 'posClasses';
 

@@ -8,7 +8,7 @@ import { usePosClassCustomerCounts, usePosClasses } from '@/hooks/posClasses';
 import { createCountOptions } from '@/lib/countOptions';
 import { t } from '@/lib/i18n';
 
-import { PosClassSheet } from './PosClassSheet';
+import { PosClassSheet } from '../../office/posClasses/PosClassSheet';
 
 export function PosClassesSection(): ReactElement {
   const posClasses = usePosClasses();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { StackParams } from '@/app/navigation/types';
 import { Button, Sheet, Text } from '@/components/ui';
 import type { Device } from '@/domain/types';
-import { useHardwareId } from '@/hooks/device';
+import { useHardwareId } from '@/hooks/ownDevice';
 import { t } from '@/lib/i18n';
 
 export function AddDeviceSheet({

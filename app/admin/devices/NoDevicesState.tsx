@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button, EmptyState } from '@/components/ui';
-import { useHardwareId } from '@/hooks/device';
+import { useHardwareId } from '@/hooks/ownDevice';
 import { t } from '@/lib/i18n';
 
 export function NoDevicesState(): ReactElement {

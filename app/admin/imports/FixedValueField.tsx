@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { OpeningDateField } from '@/app/common/customers/OpeningDateField';
 import { DecimalField, SegmentedField, TextField } from '@/components/form';
 import { Chip, ChipBar } from '@/components/ui';
 import type { ImportField } from '@/domain/imports/fields';
@@ -10,6 +9,8 @@ import { useCompany } from '@/hooks/services';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/lib/i18n';
 import { getBooleanText } from '@/services/import/importTexts';
+
+import { OpeningDateField } from '../../office/customers/OpeningDateField';
 
 const BOOLEAN_OPTIONS = [true, false].map((value) => ({
   value: String(value),

@@ -3,7 +3,7 @@ import { Divider } from 'react-native-paper';
 
 import { CopyButton } from '@/components/CopyButton';
 import { Card, FigureRow, IconCircle, RowContent } from '@/components/ui';
-import { useHardwareId } from '@/hooks/device';
+import { useHardwareId } from '@/hooks/ownDevice';
 import { useCompany, useUser, useWorkspace } from '@/hooks/services';
 import { getInitials } from '@/lib/format';
 import { t } from '@/lib/i18n';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { BalanceSummary } from '@/components/customers/BalanceSummary';
-import { ContactActions } from '@/components/customers/contactActions';
+import { ContactActions } from '@/components/customers/ContactActions';
 import { getOutcomeText } from '@/components/tours/VisitIcon';
 import { EmptyState, Notice, Screen, StackHeader } from '@/components/ui';
 import { findVisit } from '@/domain/tours';
