@@ -10,7 +10,7 @@ export const ACCESS_ERROR_CODES = [
 
 export type AccessErrorCode = (typeof ACCESS_ERROR_CODES)[number];
 
-export type CoreErrorCode =
+type CoreErrorCode =
   | AccessErrorCode
   | 'unreachable'
   | 'unexpected'

@@ -32,6 +32,7 @@ export interface DeviceSession {
 export interface DeviceClaims {
   deviceDocumentId: string;
   installationId: string;
+  hardwareId: string;
 }
 
 export type Account = { status: 'setupRequired' } | { status: 'ready'; user: User };

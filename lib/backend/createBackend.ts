@@ -12,6 +12,7 @@ import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
+import type { DeviceClaims } from '@/domain/api/session';
 import { AppError } from '@/domain/errors';
 
 import { toAppError } from './errors';
@@ -52,11 +53,8 @@ export function createBackend({ auth, firestore, functions }: FirebaseClient): B
     signOut: () => sendRequest('signOut', () => signOut(auth)),
     getIdentity: () =>
       sendAuthenticatedRequest('getIdentity', async (user) => {
-        const { installationId } = (await user.getIdTokenResult()).claims;
-        return {
-          uid: user.uid,
-          installationId: typeof installationId === 'string' ? installationId : null,
-        };
+        const { claims } = await user.getIdTokenResult();
+        return { ...(claims as Partial<DeviceClaims>), uid: user.uid };
       }),
     sendPasswordReset: (email) =>
       sendRequest('sendPasswordReset', () => sendPasswordResetEmail(auth, email)),

@@ -1,4 +1,5 @@
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api';
+import type { DeviceClaims } from '@/domain/api/session';
 import type { Credentials } from '@/domain/schemas/session';
 import type { CollectionName, Collections, EpochMs, OperationEnvelope } from '@/domain/types';
 
@@ -34,10 +35,9 @@ export interface DocumentPage<Name extends CollectionName> {
   nextCursor: PageCursor | null;
 }
 
-export interface Identity {
+/** The signed-in account. The ID token has no device claims after a password sign-in. */
+export interface Identity extends Partial<DeviceClaims> {
   uid: string;
-  /** The installation in the ID token's claims; `null` after a password sign-in. */
-  installationId: string | null;
 }
 
 /** Every request that the app makes. Each one times out, and fails only with an `AppError`. */

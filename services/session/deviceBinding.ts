@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/errors';
+import { hardwareIdSchema } from '@/domain/schemas/session';
 import type { InstallationIdentity } from '@/domain/types';
 import {
   createDelegateStorage,
@@ -24,14 +25,18 @@ export async function bindDevice(dependencies: ServiceDependencies, userId: stri
   }
 }
 
-/** Restores the device claims when the ID token lacks them, as it does after a password change. */
+/**
+ * Requests new device claims when the ID token lacks them, as it does after a password change, or
+ * names other hardware, as it does when a phone-to-phone transfer has copied the app's storage.
+ */
 export async function ensureDeviceClaims(
   dependencies: ServiceDependencies,
   checkpoint: QueueCheckpoint,
 ): Promise<void> {
   const { id, delegateId } = checkpoint.installation;
   const identity = await dependencies.backend.getIdentity();
-  if (identity.installationId === id) return;
+  const hardwareId = hardwareIdSchema.cast(await dependencies.getHardwareId());
+  if (identity.installationId === id && identity.hardwareId === hardwareId) return;
 
   const isResumed =
     identity.uid === delegateId && (await requestDeviceSession(dependencies, checkpoint)).id === id;

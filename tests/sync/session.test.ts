@@ -64,6 +64,14 @@ it('keeps syncing after a password change', async () => {
 });
 
 describe('losing access', () => {
+  it('refuses a session that was copied to another phone', async () => {
+    const { handheld } = await createHandheldFixture();
+
+    handheld.dependencies.getHardwareId = async () => 'another-phone';
+
+    await expect(handheld.runSync()).rejects.toMatchObject({ code: 'deviceNotRegistered' });
+  });
+
   it.each([
     [
       'the device is blocked',

@@ -24,7 +24,7 @@ export function assertDeviceAssigned(
   }
 }
 
-export function getDeviceClaims(token: DecodedIdToken): DeviceClaims {
+export function getDeviceClaims(token: DecodedIdToken): Omit<DeviceClaims, 'hardwareId'> {
   const { deviceDocumentId, installationId } = token;
   if (typeof deviceDocumentId !== 'string' || typeof installationId !== 'string') {
     throw new AppError('deviceNotRegistered', `ID token has no device claims: uid=${token.uid}`);

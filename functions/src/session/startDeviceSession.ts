@@ -33,7 +33,11 @@ export const startDeviceSession = defineCallable<'startDeviceSession'>({
       await postRemainingOperations(companyId, 'deviceDocumentId', deviceDocumentId);
     }
 
-    const claims: DeviceClaims = { deviceDocumentId, installationId };
+    const claims: DeviceClaims = {
+      deviceDocumentId,
+      installationId,
+      hardwareId: request.hardwareId,
+    };
     return {
       customToken: await auth.createCustomToken(user.id, claims),
       installation: pick(installation, [
