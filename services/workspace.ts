@@ -6,6 +6,7 @@ import type { Projection } from '@/domain/projection';
 import type { ScopedStorage } from '@/lib/storage';
 import { CachedProfile, createSessionStorage } from '@/stores/cachedProfile';
 import { Drafts } from '@/stores/drafts';
+import { GoodsCountDraft } from '@/stores/goodsCountDraft';
 import { createProjectionStore } from '@/stores/projectionStore';
 import { createQueryPersister, type QueryPersister } from '@/stores/queryPersister';
 import { OperationQueue } from '@/stores/queue/operationQueue';
@@ -20,6 +21,7 @@ import { synchronizeWorkspace } from './sync/synchronize';
 export interface DelegateStores {
   queue: OperationQueue;
   drafts: Drafts;
+  goodsCountDraft: GoodsCountDraft;
   projection: StoreApi<Projection>;
 }
 
@@ -110,5 +112,5 @@ async function loadDelegateStores(
   const drafts = await Drafts.load(storage, (draftId) =>
     projection.getState().invoices.has(draftId),
   );
-  return { queue, drafts, projection };
+  return { queue, drafts, projection, goodsCountDraft: await GoodsCountDraft.load(storage) };
 }

@@ -1,4 +1,5 @@
 import { createCompanyFixture } from '@/tests/support/company';
+import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 
 import {
   issueStandardInvoice,
@@ -47,4 +48,15 @@ test('a day that is settled offline reaches the supervisor with its differences'
   await office.chooseOption('Movements');
   await office.tapButton(/^Count difference/);
   await expect(office.getText('−1 carton')).toBeVisible();
+});
+
+test('a goods count is resumed after the app is killed', async ({ openPhone }) => {
+  const handheld = await openDelegatePhone(openPhone, await createLoadedVanFixture());
+  await openSettlementForm(handheld);
+  await countGoods(handheld, { 'Orange juice': '9', 'Mango nectar': '6' });
+
+  await handheld.restartApp();
+  await openSettlementForm(handheld);
+
+  await expect(handheld.getText('Expected 10 · counted 9')).toBeVisible();
 });

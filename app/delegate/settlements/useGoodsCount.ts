@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 
 import { showToast } from '@/components/ui';
 import {
@@ -9,6 +10,7 @@ import {
 import { LIMITS } from '@/domain/limits';
 import type { StockCount, StockLevels } from '@/domain/types';
 import { useProductIndex } from '@/hooks/replica';
+import { useDelegateWorkspace } from '@/hooks/services';
 import { useOwnVanStock } from '@/hooks/vanStock';
 import { formatNumber } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -26,12 +28,19 @@ export interface GoodsCount {
 export function useGoodsCount(): GoodsCount | null {
   const stock = useOwnVanStock();
   const products = useProductIndex().items;
-  const [quantities, setQuantities] = useState<CountedQuantities>({});
+  const { goodsCountDraft } = useDelegateWorkspace().delegate;
+  // An interrupted count is resumed only if the stock has not changed since.
+  const [quantities, setQuantities] = useState<CountedQuantities>(() => {
+    const { savedCount } = goodsCountDraft;
+    return savedCount && isEqual(savedCount.stock, stock) ? savedCount.quantities : {};
+  });
+  useEffect(() => () => goodsCountDraft.saveCount(null), [goodsCountDraft]);
   if (!stock) return null;
 
   function changeQuantities(newQuantities: CountedQuantities): void {
     if (Object.keys(newQuantities).length <= LIMITS.stockLineCount) {
       setQuantities(newQuantities);
+      goodsCountDraft.saveCount(stock && { stock, quantities: newQuantities });
     } else {
       const limit = formatNumber(LIMITS.stockLineCount);
       showToast({ tone: 'danger', title: t('goodsCount.limit', { limit }) });
