@@ -2,6 +2,7 @@ import type { Phone } from '@/tests/e2e/support/phone';
 import { test as baseTest, expect } from '@/tests/e2e/support/test';
 
 const VARIANTS = [
+  { colorScheme: 'dark', width: 360, height: 780, fontScale: 1.3 },
   { colorScheme: 'light', width: 320, height: 640 },
   { colorScheme: 'dark', width: 320, height: 640 },
   { colorScheme: 'light', width: 390, height: 844 },
@@ -31,7 +32,11 @@ export const test = baseTest.extend({
 
 /** Saves the current screen as `screenshots/<scheme>-<width>/<name>.png` in every variant. */
 export async function captureScreen({ page }: Phone, name: string) {
-  for (const { colorScheme, width, height } of VARIANTS) {
+  for (const { colorScheme, width, height, fontScale = 1 } of VARIANTS) {
+    // A browser has no system font scale, so text elements are zoomed instead.
+    await page.addStyleTag({
+      content: `[dir="auto"]:not([aria-hidden], input, textarea) { zoom: ${fontScale} }`,
+    });
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(LAYOUT_DELAY_MS);

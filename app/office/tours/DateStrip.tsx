@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import { addDaysToDate, parseBusinessDate } from '@/domain/dates';
@@ -20,12 +20,15 @@ interface DateStripProps {
   onChange(date: BusinessDate): void;
 }
 
-/** The seven days around `date`, on the header gradient. */
+/** The days around `date`, on the header gradient: seven, or five on a narrow screen. */
 export function DateStrip({ date, today, onChange }: DateStripProps): ReactElement {
   const colors = useColors();
+  const hasRoomForWeek =
+    useWindowDimensions().width >= DAY_OFFSETS.length * TOUCH_SIZE + spacing.sm;
+  const dayOffsets = hasRoomForWeek ? DAY_OFFSETS : DAY_OFFSETS.slice(1, -1);
   return (
     <View role="radiogroup" style={styles.strip}>
-      {DAY_OFFSETS.map((dayOffset) => {
+      {dayOffsets.map((dayOffset) => {
         const day = addDaysToDate(date, dayOffset);
         const isSelected = day === date;
         const textProps = {
