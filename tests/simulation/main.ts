@@ -7,7 +7,7 @@ import { clearFirestore } from '@/dev/emulators/clearFirestore';
 
 import { simulateSeed } from './simulate';
 
-const CONCURRENT_SEED_COUNT = 4;
+const CONCURRENT_SEED_COUNT = 5;
 /** The emulator slows down as it fills, so it is emptied between groups of seeds. */
 const GROUP_SIZE = 20;
 

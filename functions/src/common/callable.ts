@@ -15,6 +15,7 @@ import type { Role, User } from '@/domain/types';
 
 import { firestore } from './admin';
 import { assertActiveUser, assertDeviceBinding } from './caller';
+import { retryAfterDeadlock } from './contention';
 import { findDocument } from './documents';
 
 export interface Caller {
@@ -76,7 +77,8 @@ export function defineAccountCallable<Name extends CallableName>(
   return onCall({ region: FUNCTIONS_REGION, memory: '1GiB' }, async (request) => {
     try {
       if (!request.auth) throw new AppError('sessionExpired', 'Request has no ID token');
-      return await handleRequest(request.data, { ...request.auth.token, uid: request.auth.uid });
+      const token = { ...request.auth.token, uid: request.auth.uid };
+      return await retryAfterDeadlock(() => handleRequest(request.data, token));
     } catch (error) {
       throw toHttpsError(error);
     }
