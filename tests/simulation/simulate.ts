@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { SeededRandom } from '@/dev/seed/random';
@@ -101,7 +102,7 @@ function runOnHandheld(runAction) {
       if (!isSignedIn(van)) return;
       const { store } = van.handheld.delegateWorkspace.delegate.queue;
       const { lastSequence } = store.getState().checkpoint;
-      await runAction(context);
+      await runWhileObserving(context, runAction);
       world.model.operationCount += store.getState().checkpoint.lastSequence - lastSequence;
     } finally {
       const { isKilled } = van.storage;
@@ -109,6 +110,17 @@ function runOnHandheld(runAction) {
       if (isKilled) await van.handheld.restartApp();
     }
   };
+}
+
+/** Also checks the balances inside a sync, when an operation is both pulled and still queued. */
+async function runWhileObserving(context, runAction) {
+  const failures = [];
+  const unsubscribe = context.van.handheld.workspace.replica.store.subscribe(() => {
+    const [error] = attempt(() => assertNothingCountedTwice(context.world));
+    if (error) failures.push(error);
+  });
+  await runAction(context).catch(ignoreExpectedError).finally(unsubscribe);
+  if (failures.length > 0) throw failures[0];
 }
 
 /** Does what a delegate does after a sign-out: tries a few times to sign in and get the data. */
