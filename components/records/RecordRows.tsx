@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge, IconCircle, ListRow } from '@/components/ui';
 import type { CreditNote, Invoice, OpeningBalance, Payment, SyncState } from '@/domain/types';
-import { formatAmount, formatDate, formatDateTime } from '@/lib/format';
+import { formatAmount, formatDate, formatDateTime, isolateDirection } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { getPaymentTitle } from '@/lib/recordText';
 
@@ -57,7 +57,7 @@ export function PaymentRow({
     <ListRow
       leading={<IconCircle {...appearance} />}
       title={getPaymentTitle(payment)}
-      subtitle={showsCustomer ? `${payment.customerName}\n${time}` : time}
+      subtitle={showsCustomer ? `${isolateDirection(payment.customerName)}\n${time}` : time}
       value={formatAmount(-payment.amount)}
       valueColor={appearance.tone}
       trailing={

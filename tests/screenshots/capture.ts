@@ -33,7 +33,8 @@ export const test = baseTest.extend({
 /** Saves the current screen as `screenshots/<scheme>-<width>/<name>.png` in every variant. */
 export async function captureScreen({ page }: Phone, name: string) {
   for (const { colorScheme, width, height, fontScale = 1 } of VARIANTS) {
-    // A browser has no system font scale, so text elements are zoomed instead.
+    // A browser has no system font scale, so text elements are zoomed instead. Fitted amounts
+    // wrap in that variant only here: on a phone they read the font scale and shrink.
     await page.addStyleTag({
       content: `[dir="auto"]:not([aria-hidden], input, textarea) { zoom: ${fontScale} }`,
     });
