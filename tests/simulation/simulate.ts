@@ -21,7 +21,10 @@ const EXPECTED_ERROR_CODES = [
   'invalidTourState',
   'customerUnavailable',
   'customerHasRecords',
+  'invoiceHasReturns',
   'notFound',
+  // A late password sign-in can replace the ID token during a sync; the next sync recovers.
+  'forbidden',
 ];
 
 const WEIGHTED_ACTIONS = [
