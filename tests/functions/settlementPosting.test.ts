@@ -2,9 +2,9 @@ import { DAY_MS, toBusinessDate } from '@/domain/dates';
 import { calculateMoneyDifferences } from '@/domain/settlements';
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { createCompanyFixture, signInClient, STANDARD_TOTAL } from '@/tests/support/company';
-import { buildStockCount, createLoadedVanFixture } from '@/tests/support/vanFixtures';
 import { postModifiedOperation } from '@/tests/support/scenarios';
 import { getServerBalance, getServerDocument, listServerDocuments } from '@/tests/support/server';
+import { buildStockCount, createLoadedVanFixture } from '@/tests/support/vanFixtures';
 
 function countCartons({ handheld, product }, countedQty) {
   return handheld.submitSettlement({

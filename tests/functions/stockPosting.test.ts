@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { voidInvoice } from '@/services/sales/invoiceCorrections';
 import { createCompanyFixture, createHandheldFixture } from '@/tests/support/company';
-import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 import { createRejectedInvoice } from '@/tests/support/scenarios';
 import { listServerDocuments, updateServerDocument } from '@/tests/support/server';
+import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 
 it.each([
   ['a sale', 6, async () => {}],

@@ -10,12 +10,12 @@ import { setDraftQuantity } from '@/services/sales/drafts';
 import { retryInvoice, voidInvoice } from '@/services/sales/invoiceCorrections';
 import { endTour, skipVisit, startTour } from '@/services/sales/tours';
 import { addTour } from '@/tests/support/company';
-import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 import {
   getServerDocument,
   listServerDocuments,
   updateServerDocument,
 } from '@/tests/support/server';
+import { createLoadedVanFixture } from '@/tests/support/vanFixtures';
 
 /** Leaves a posted invoice, a rejected one, a draft, and one pending operation of every type. */
 async function recordDay() {
