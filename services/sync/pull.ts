@@ -1,4 +1,4 @@
-import { difference, isEqual } from 'es-toolkit';
+import { difference, isEqual, pick } from 'es-toolkit';
 
 import type { SyncContext } from '@/domain/api/session';
 import { MINUTE_MS } from '@/domain/dates';
@@ -55,14 +55,27 @@ export async function pullChanges(
   }
 
   reportPage(0);
-  if (user.role === 'delegate') {
-    // Records are read before totals, so a total always includes the records that are shown.
-    await processConcurrently(RECORD_COLLECTIONS, pullCollection);
-    await processConcurrently(difference(REPLICA_COLLECTIONS, RECORD_COLLECTIONS), pullCollection);
-  } else {
+  if (user.role !== 'delegate') {
     await processConcurrently(CATALOGUE_COLLECTIONS, pullCollection);
+    return changes;
   }
-  return changes;
+
+  // Queries share no snapshot. Records are read before totals, so a total includes every record
+  // that is shown; if a total changed meanwhile, the records are read again until they are stable.
+  await processConcurrently(RECORD_COLLECTIONS, pullCollection);
+  for (;;) {
+    await processConcurrently(difference(REPLICA_COLLECTIONS, RECORD_COLLECTIONS), pullCollection);
+    if (!hasChangeSince(changes, serverTime)) return changes;
+    const previousRecords = pick(changes, RECORD_COLLECTIONS);
+    await processConcurrently(RECORD_COLLECTIONS, pullCollection);
+    if (isEqual(previousRecords, pick(changes, RECORD_COLLECTIONS))) return changes;
+  }
+}
+
+function hasChangeSince(changes: ReplicaChanges, time: EpochMs): boolean {
+  return Object.values(changes).some((documentsById) =>
+    [...documentsById.values()].some((document) => document !== null && document.updatedAt >= time),
+  );
 }
 
 function getPullStart(

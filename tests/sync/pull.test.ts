@@ -9,7 +9,9 @@ import {
   createCompanyFixture,
   createHandheldFixture,
   signInClient,
+  STANDARD_TOTAL,
 } from '@/tests/support/company';
+import { createRejectedInvoice } from '@/tests/support/scenarios';
 import { updateServerDocument } from '@/tests/support/server';
 
 function getReplica(client) {
@@ -48,6 +50,28 @@ it('pulls changes when the device clock is a year ahead', async () => {
   await handheld.runSync();
 
   expect(getReplica(handheld).products.get(product.id).name).toBe('Renamed');
+});
+
+it('keeps an invoice and its balance consistent when it is accepted during the pull', async () => {
+  const fixture = await createHandheldFixture();
+  const { handheld, customer } = fixture;
+  const { invoice, rejectionId } = await createRejectedInvoice(fixture);
+  const office = await signInClient(fixture.supervisor);
+  handheld.interceptRequest = async (request) => {
+    if (request.parameters[0].collection === 'customers') {
+      await office.callFunction('resolveRejection', {
+        rejectionId,
+        decision: 'accepted',
+        note: 'Checked',
+      });
+    }
+    return request.send();
+  };
+
+  await handheld.runSync();
+
+  expect(getReplica(handheld).customers.get(customer.id).balance).toBe(STANDARD_TOTAL);
+  expect(handheld.getInvoice(invoice.id).syncState).toBe('synced');
 });
 
 it('removes a deleted customer', async () => {
