@@ -63,7 +63,9 @@ async function resolveInstallation(
     '==',
     request.hardwareId,
   );
-  const [device] = await runQuery(deviceQuery.limit(1), transaction);
+  // The query runs outside the transaction, so that only this device is locked, not a range.
+  const [match] = await runQuery(deviceQuery.limit(1));
+  const device = match && (await loadDocument(transaction, 'devices', match.id));
   assertDeviceAssigned(device, user.id);
 
   if (request.installationId === device.installationIds[user.id]) {
